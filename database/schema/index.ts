@@ -1,0 +1,5 @@
+// These definitions type the queries. Foreign keys, checks, indexes and triggers are in the migrations.
+export * from './customers';
+export * from './library';
+export * from './orders';
+export * from './tasks';

@@ -1,0 +1,1 @@
+export const DOCUMENT_CATEGORIES = ['card', 'photo', 'quote', 'other'] as const;

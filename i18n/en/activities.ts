@@ -1,0 +1,37 @@
+export const activities = {
+  title: 'Activities',
+  log: 'Log activity',
+  logVisitTo: 'Log visit to {{name}}',
+  edit: 'Edit activity',
+  empty: 'No activities yet.',
+  searchPlaceholder: 'Search notes or customer',
+  types: {
+    visit: 'Visit',
+    proposal: 'Proposal',
+    negotiation: 'Negotiation',
+    call: 'Call',
+    other: 'Other',
+  },
+  fields: {
+    type: 'Type',
+    occurredAt: 'Date and time',
+    content: 'Content',
+  },
+  contentPlaceholder: 'What was discussed, and what comes next',
+  previousNote: 'Last time: {{content}}',
+  intervals: {
+    oneWeek: '1 week',
+    twoWeeks: '2 weeks',
+    fourWeeks: '4 weeks',
+    oneMonth: '1 month',
+  },
+  nextDay: 'Next day',
+  saved: 'Activity saved',
+  delete: 'Delete activity',
+  deleted: 'Activity deleted',
+  callOffer: {
+    title: 'Log this call?',
+    accept: 'Log the call',
+    dismiss: 'Not now',
+  },
+};

@@ -1,0 +1,21 @@
+export const customFields = {
+  title: 'Custom customer fields',
+  empty: 'Add your own fields to every customer, such as a contact person or a regular holiday.',
+  add: 'Add field',
+  edit: 'Edit field',
+  label: 'Field name',
+  type: 'Type',
+  types: {
+    text: 'Text',
+    number: 'Number',
+    date: 'Date',
+  },
+  typeLocked: 'The type cannot change once customers have values.',
+  duplicateLabel: 'Another field already has this name.',
+  valueCount_one: '{{count}} value',
+  valueCount_other: '{{count}} values',
+  delete: 'Delete field',
+  deleteTitle: 'Delete {{label}}?',
+  deleteMessage_one: '{{count}} saved value will be deleted too. This cannot be undone.',
+  deleteMessage_other: '{{count}} saved values will be deleted too. This cannot be undone.',
+};

@@ -1,0 +1,21 @@
+export const dashboard = {
+  welcomeTitle: 'Welcome to Meguri',
+  welcomeMessage: 'Your visits, orders and follow-ups, kept on this phone.',
+  addFirstCustomer: 'Add your first customer',
+  followUps: "Today's follow-ups",
+  noFollowUps: 'No visits are due today.',
+  needsAction: 'Needs action',
+  needsActionRule_one: 'Customers with no activity in the last {{count}} day',
+  needsActionRule_other: 'Customers with no activity in the last {{count}} days',
+  noneNeedAction: 'Every customer has recent activity.',
+  tools: 'Tools',
+  shortcuts: {
+    progress: 'Progress',
+    activities: 'Activities',
+    actionLists: 'Action lists',
+    handbook: 'Handbook',
+    knowledge: 'Knowledge',
+    products: 'Products',
+    taskStats: 'Task stats',
+  },
+};

@@ -1,0 +1,14 @@
+export const settings = {
+  title: 'Settings',
+  sales: 'Sales',
+  general: 'General',
+  inactivityDays: 'Needs action after',
+  inactivityDaysLabel: 'Days without activity',
+  inactivityDaysHint: 'A customer appears under “Needs action” after this many days.',
+  language: 'Language',
+  languages: {
+    system: 'Same as device',
+    ja: '日本語',
+    en: 'English',
+  },
+};

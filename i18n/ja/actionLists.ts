@@ -1,0 +1,4 @@
+import type { actionLists as source } from '../en/actionLists';
+import type { Translation } from '../types';
+
+export const actionLists: Translation<typeof source> = {};
