@@ -1,0 +1,26 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ComponentProps, ReactNode } from 'react';
+
+import type { Customer } from '@/database/schema';
+
+import { CustomerAvatar } from './CustomerStatus';
+import { HighlightedText } from '../ui/HighlightedText';
+import { ListRow } from '../ui/ListRow';
+
+interface CustomerRowProps extends Pick<ComponentProps<typeof ListRow>, 'subtitle' | 'trailing' | 'actions'> {
+  customer: Pick<Customer, 'id' | 'name' | 'status'>;
+  searchText?: string;
+}
+
+/** A row that opens the customer's detail. */
+export function CustomerRow({ customer, searchText = '', ...rowProps }: CustomerRowProps): ReactNode {
+  const navigation = useNavigation();
+  return (
+    <ListRow
+      title={<HighlightedText text={customer.name} searchText={searchText} />}
+      leading={<CustomerAvatar customer={customer} />}
+      onPress={() => navigation.navigate('CustomerDetail', { customerId: customer.id })}
+      {...rowProps}
+    />
+  );
+}

@@ -1,0 +1,60 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+
+import { MAX_FONT_SCALE, TYPOGRAPHY } from '@/constants/tokens';
+import { useThemeColors } from '@/hooks/useThemeColors';
+
+const KEYBOARDS_WITHOUT_RETURN_KEY = ['number-pad', 'decimal-pad', 'phone-pad'];
+
+/** `maxLength` is omitted because it truncates text during IME composition. */
+export interface ImeSafeInputProps extends Omit<TextInputProps, 'defaultValue' | 'maxLength'> {
+  value: string;
+  onChangeText(text: string): void;
+}
+
+/**
+ * A text input with a controlled interface and an uncontrolled native view. Writing typed text back to the
+ * view breaks Japanese composition on iOS, so the view is remounted only when `value` changes to text that
+ * the user did not type.
+ */
+export function ImeSafeInput({ value, onChangeText, style, ...inputProps }: ImeSafeInputProps): ReactNode {
+  const { t } = useTranslation();
+  const colors = useThemeColors();
+  const [nativeView, setNativeView] = useState({ revision: 0, initialText: value });
+  const [nativeText, setNativeText] = useState(value);
+  const [previousValue, setPreviousValue] = useState(value);
+
+  if (value !== previousValue) {
+    setPreviousValue(value);
+    if (value !== nativeText) {
+      setNativeText(value);
+      setNativeView({ revision: nativeView.revision + 1, initialText: value });
+    }
+  }
+
+  // With these props, iOS adds a Done bar above a keyboard that has no return key.
+  const doneBarProps: TextInputProps = KEYBOARDS_WITHOUT_RETURN_KEY.includes(inputProps.keyboardType ?? '')
+    ? { returnKeyType: 'done', inputAccessoryViewButtonLabel: t('common.done') }
+    : {};
+
+  return (
+    <TextInput
+      key={nativeView.revision}
+      defaultValue={nativeView.initialText}
+      onChangeText={(text) => {
+        setNativeText(text);
+        onChangeText(text);
+      }}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      placeholderTextColor={colors.textSecondary}
+      style={[styles.input, { color: colors.text }, style]}
+      {...doneBarProps}
+      {...inputProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  input: { minWidth: 0, fontSize: TYPOGRAPHY.body.fontSize, outlineWidth: 0, outlineStyle: 'solid' },
+});

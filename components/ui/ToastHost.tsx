@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfigParams } from 'react-native-toast-message';
+
+import { SPACING } from '@/constants/tokens';
+import type { LabeledAction, ToastType } from '@/hooks/useToast';
+
+import { Banner } from './Banner';
+import type { IconName } from './Icon';
+
+// Clears the tab bar and pinned footers.
+const BOTTOM_OFFSET = 84;
+
+type ToastParams = ToastConfigParams<{ actions?: LabeledAction[] }>;
+
+function renderToast(icon: IconName, { isVisible, text1 = '', props, hide }: ToastParams): ReactNode {
+  // The library keeps a hidden toast mounted, where a screen reader could still activate its buttons.
+  if (!isVisible) return null;
+  const actions = props.actions?.map((action): LabeledAction => ({
+    label: action.label,
+    onPress() {
+      hide();
+      action.onPress();
+    },
+  }));
+  return (
+    <View style={styles.toast}>
+      <Banner tone="inverse" icon={icon} message={text1} actions={actions} />
+    </View>
+  );
+}
+
+const TOAST_RENDERERS: Record<ToastType, (params: ToastParams) => ReactNode> = {
+  success: (params) => renderToast('checkmark-circle', params),
+  error: (params) => renderToast('alert-circle', params),
+  info: (params) => renderToast('information-circle', params),
+};
+
+export function ToastHost(): ReactNode {
+  const insets = useSafeAreaInsets();
+  return (
+    <Toast
+      config={TOAST_RENDERERS}
+      position="bottom"
+      bottomOffset={insets.bottom + BOTTOM_OFFSET}
+      keyboardOffset={BOTTOM_OFFSET}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: { width: '100%', paddingHorizontal: SPACING.gutter },
+});

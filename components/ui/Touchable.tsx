@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+
+import { MIN_TOUCH_SIZE } from '@/constants/tokens';
+
+export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
+  style?: StyleProp<ViewStyle>;
+  onPress(): void;
+}
+
+/** The base of every control: a 44 pt target with a role, pressed feedback and a disabled state. */
+export function Touchable({ style, disabled, onPress, ...pressableProps }: TouchableProps): ReactNode {
+  return (
+    <Pressable
+      role="button"
+      disabled={disabled}
+      onPress={() => onPress()}
+      style={({ pressed }) => [styles.target, style, pressed && styles.pressed, disabled && styles.disabled]}
+      {...pressableProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE },
+  pressed: { opacity: 0.6 },
+  disabled: { opacity: 0.4 },
+});

@@ -1,0 +1,7 @@
+import { listCustomFields, type CustomFieldUsage } from '@/database/repositories/customFields';
+
+import { useDatabaseQuery, type QueryState } from './useDatabaseQuery';
+
+export function useCustomFieldsQuery(): QueryState<CustomFieldUsage[]> {
+  return useDatabaseQuery(['customFields'], listCustomFields);
+}

@@ -1,0 +1,5 @@
+import type { FileServices } from '../files/FileServices';
+
+export function createDeviceFileServices(): FileServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { LockServices } from '../lock/LockServices';
+
+export function createDeviceLockServices(): LockServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { ReminderServices } from '../reminders/ReminderServices';
+
+export function createDeviceReminderServices(): ReminderServices {
+  return {};
+}
