@@ -1,0 +1,31 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { StatisticRow, StatisticTile } from '@/components/ui/Statistic';
+import type { CustomerCounts } from '@/database/repositories/customerLists';
+import { CUSTOMER_STATUSES } from '@/domain/customer';
+import { formatNumber } from '@/utils/numberFormat';
+
+/** Each tile opens the customer list with its status as the filter. */
+export function CustomerCountTiles({ counts }: { counts: CustomerCounts }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <StatisticRow>
+      {[null, ...CUSTOMER_STATUSES].map((status) => (
+        <StatisticTile
+          key={status ?? 'total'}
+          label={status === null ? t('shell.tabs.customers') : t(`customers.statuses.${status}`)}
+          value={formatNumber(counts[status ?? 'total'])}
+          onPress={() =>
+            navigation.navigate('Tabs', {
+              screen: 'Customers',
+              params: { filter: { status, searchText: '' } },
+            })
+          }
+        />
+      ))}
+    </StatisticRow>
+  );
+}

@@ -1,0 +1,6 @@
+export type KnowledgeRoutes = {
+  Knowledge: undefined;
+  KnowledgeDetail: { entryId: string };
+};
+
+export const KNOWLEDGE_SCREENS = {};

@@ -1,0 +1,5 @@
+export type LockRoutes = {
+  PasscodeSetup: undefined;
+};
+
+export const LOCK_SCREENS = {};

@@ -1,0 +1,6 @@
+export type OrderRoutes = {
+  OrderForm: { orderId?: string; customerId?: string; date?: string };
+  OrderDetail: { orderId: string };
+};
+
+export const ORDER_SCREENS = {};

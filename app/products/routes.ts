@@ -1,0 +1,5 @@
+export type ProductRoutes = {
+  Products: undefined;
+};
+
+export const PRODUCT_SCREENS = {};

@@ -1,0 +1,5 @@
+export type ProgressRoutes = {
+  SalesProgress: undefined;
+};
+
+export const PROGRESS_SCREENS = {};
