@@ -1,0 +1,38 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+
+import { useStandInLog } from './stand-ins/standInLog';
+
+const MAX_PHONE_WIDTH = 430;
+
+/** Keeps the app phone-width in a desktop window, and shows what the last stand-in did. */
+export function PreviewFrame({ children }: PropsWithChildren): ReactNode {
+  const message = useStandInLog((state) => state.message);
+  return (
+    <View style={styles.page}>
+      <View style={styles.phone}>
+        {children}
+        {message !== null && (
+          <Text testID="stand-in-log" numberOfLines={4} style={styles.log}>
+            {message}
+          </Text>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, alignItems: 'center', backgroundColor: '#64748B' },
+  phone: { flex: 1, width: '100%', maxWidth: MAX_PHONE_WIDTH, overflow: 'hidden' },
+  log: {
+    position: 'absolute',
+    width: '100%',
+    padding: 6,
+    fontFamily: 'monospace',
+    fontSize: 11,
+    color: '#FFFFFF',
+    backgroundColor: 'rgba(0, 0, 0, 0.85)',
+    pointerEvents: 'none',
+  },
+});

@@ -1,0 +1,5 @@
+import type { LockServices } from '@/services/lock/LockServices';
+
+export function createPreviewLockServices(): LockServices {
+  return {};
+}

@@ -1,0 +1,7 @@
+import type { FileServices } from '@/services/files/FileServices';
+
+export interface FakeFileServices extends FileServices {}
+
+export function createFakeFileServices(): FakeFileServices {
+  return {};
+}

@@ -1,0 +1,7 @@
+import type { LockServices } from '@/services/lock/LockServices';
+
+export interface FakeLockServices extends LockServices {}
+
+export function createFakeLockServices(): FakeLockServices {
+  return {};
+}

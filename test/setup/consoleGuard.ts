@@ -1,0 +1,15 @@
+import { format } from 'node:util';
+
+// Fails any test that logs a warning or an error. A test that expects one replaces the spy's implementation.
+let messages: string[] = [];
+
+beforeEach(() => {
+  messages = [];
+  for (const method of ['warn', 'error'] as const) {
+    jest.spyOn(console, method).mockImplementation((...values) => messages.push(format(...values)));
+  }
+});
+
+afterEach(() => {
+  if (messages.length > 0) throw new Error(`Unexpected console output:\n${messages.join('\n')}`);
+});
