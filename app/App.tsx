@@ -12,6 +12,7 @@ import { useThemeColors } from '@/hooks/useThemeColors';
 import { createTranslator, selectLanguage } from '@/i18n/createTranslator';
 import type { AppServices } from '@/services/AppServices';
 
+import { LockGate } from './lock/LockGate';
 import { RootNavigator } from './navigation/RootNavigator';
 import { RootErrorScreen } from './RootErrorScreen';
 import { StartupGate } from './StartupGate';
@@ -33,7 +34,9 @@ export function App({ services }: { services: AppServices }): ReactNode {
                 )}
               >
                 <StartupGate>
-                  <RootNavigator />
+                  <LockGate>
+                    <RootNavigator />
+                  </LockGate>
                 </StartupGate>
               </ErrorBoundary>
             </KeyboardProvider>

@@ -2,6 +2,7 @@ import { useEffect, useLayoutEffect, useState, type PropsWithChildren, type Reac
 import { useTranslation } from 'react-i18next';
 
 import { DatabaseProvider } from '@/contexts/DatabaseContext';
+import { LockProvider } from '@/contexts/LockContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { SettingsProvider, useSettings } from '@/contexts/SettingsContext';
 import { TodayProvider } from '@/contexts/TodayContext';
@@ -54,7 +55,9 @@ export function StartupGate({ children }: PropsWithChildren): ReactNode {
     <DatabaseProvider database={state.database}>
       <SettingsProvider initialSettings={state.settings}>
         <LanguageSynchronizer />
-        <TodayProvider>{children}</TodayProvider>
+        <LockProvider initialRecord={state.lockRecord}>
+          <TodayProvider>{children}</TodayProvider>
+        </LockProvider>
       </SettingsProvider>
     </DatabaseProvider>
   );

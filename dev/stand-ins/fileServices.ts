@@ -1,5 +1,7 @@
 import type { FileServices } from '@/services/files/FileServices';
 
+import { reportStandInAction } from './standInLog';
+
 export function createPreviewFileServices(): FileServices {
-  return {};
+  return { openAppSettings: async () => reportStandInAction('Opened the system settings') };
 }

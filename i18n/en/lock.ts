@@ -1,1 +1,30 @@
-export const lock = {};
+export const lock = {
+  title: 'Lock',
+  enable: 'Lock the app',
+  enabled: 'The app now locks on launch and after a minute away.',
+  disable: 'Turn off the lock',
+  disabled: 'The lock is off',
+  setPasscode: 'Set a passcode',
+  changePasscode: 'Change passcode',
+  passcodeChanged: 'Passcode changed',
+  enterPasscode: 'Enter passcode',
+  enterCurrentPasscode: 'Enter current passcode',
+  enterNewPasscode: 'Choose 4 to 6 digits',
+  confirmPasscode: 'Enter it once more',
+  recoveryWarning:
+    'A forgotten passcode cannot be recovered. You would have to reinstall the app and restore a backup.',
+  next: 'Next',
+  mismatch: 'The passcodes did not match. Start again.',
+  wrongPasscode: 'Wrong passcode. Try again.',
+  lockout_one: 'Too many wrong passcodes.\nTry again in {{count}} second.',
+  lockout_other: 'Too many wrong passcodes.\nTry again in {{count}} seconds.',
+  enteredDigits_one: '{{count}} digit entered',
+  enteredDigits_other: '{{count}} digits entered',
+  deleteDigit: 'Delete last digit',
+  biometricPrompt: 'Confirm it’s you',
+  usePasscode: 'Use passcode',
+  biometrics: {
+    face: 'Use face recognition',
+    fingerprint: 'Use fingerprint',
+  },
+};

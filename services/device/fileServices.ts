@@ -1,5 +1,7 @@
+import { Linking } from 'react-native';
+
 import type { FileServices } from '../files/FileServices';
 
 export function createDeviceFileServices(): FileServices {
-  return {};
+  return { openAppSettings: () => Linking.openSettings() };
 }

@@ -1,1 +1,4 @@
-export interface FileServices {}
+export interface FileServices {
+  /** Opens this app's page in the system settings, where a denied permission can be granted. */
+  openAppSettings(): Promise<void>;
+}

@@ -3,5 +3,5 @@ import type { FileServices } from '@/services/files/FileServices';
 export interface FakeFileServices extends FileServices {}
 
 export function createFakeFileServices(): FakeFileServices {
-  return {};
+  return { openAppSettings: jest.fn(async () => {}) };
 }
