@@ -2,7 +2,8 @@
 export const MAX_NAME_LENGTH = 100;
 export const MAX_SHORT_TEXT_LENGTH = 300;
 export const MAX_LONG_TEXT_LENGTH = 20_000;
-export const MAX_PHONE_LENGTH = 30;
+/** The E.164 maximum. It also rejects two numbers written in one field. */
+export const MAX_PHONE_DIGIT_COUNT = 15;
 
 export const MAX_QUANTITY = '999999.999';
 export const MAX_UNIT_PRICE = 999_999_999;

@@ -1,4 +1,4 @@
-import { MAX_PHONE_LENGTH } from '@/constants/limits';
+import { MAX_PHONE_DIGIT_COUNT } from '@/constants/limits';
 
 const SEPARATOR_PATTERN = /[\s()ー‐‑‒–—―−-]+/g;
 
@@ -9,7 +9,8 @@ export function normalizePhoneNumber(text: string): string {
 
 /** Returns whether a normalized `phoneNumber` has a digit and consists of digits, `+` and `-`. */
 export function isValidPhoneNumber(phoneNumber: string): boolean {
-  return phoneNumber.length <= MAX_PHONE_LENGTH && /^[\d+-]+$/.test(phoneNumber) && /\d/.test(phoneNumber);
+  const digitCount = phoneNumber.replace(/\D/g, '').length;
+  return /^[\d+-]+$/.test(phoneNumber) && digitCount >= 1 && digitCount <= MAX_PHONE_DIGIT_COUNT;
 }
 
 /** Returns the digits and `+` of `text` if it can be part of a phone number, and otherwise null. */
