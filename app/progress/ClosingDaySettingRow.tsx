@@ -1,5 +1,26 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { MenuRow } from '@/components/ui/MenuRow';
+import { useSettings } from '@/contexts/SettingsContext';
+
+import { formatClosingDay } from './ClosingDayField';
+import { ClosingDaySheet } from './SalesSettingSheets';
 
 export function ClosingDaySettingRow(): ReactNode {
-  return null;
+  const { t } = useTranslation();
+  const { closingDay } = useSettings().settings;
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  return (
+    <>
+      <MenuRow
+        icon="calendar-outline"
+        label={t('progress.closingDay.title')}
+        value={formatClosingDay(closingDay, t)}
+        onPress={() => setIsSheetOpen(true)}
+      />
+      {isSheetOpen && <ClosingDaySheet onClose={() => setIsSheetOpen(false)} />}
+    </>
+  );
 }

@@ -1,4 +1,4 @@
-import { between, sql, type SQL } from 'drizzle-orm';
+import { between, eq, sql, type SQL } from 'drizzle-orm';
 
 import type { SalesPeriod } from '@/domain/salesPeriod';
 
@@ -9,4 +9,9 @@ export const NET_SALES = sql<number>`coalesce(sum(iif(${orders.kind} = 'sale', $
 
 export function matchOrdersInPeriod({ startDate, endDate }: SalesPeriod): SQL {
   return between(orders.date, startDate, endDate);
+}
+
+/** An undefined `customerId` gives no condition. */
+export function matchOrdersOfCustomer(customerId: string | undefined): SQL | undefined {
+  return customerId === undefined ? undefined : eq(orders.customerId, customerId);
 }

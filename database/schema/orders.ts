@@ -1,4 +1,4 @@
-import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import { ORDER_KINDS } from '@/domain/order';
 
@@ -9,8 +9,9 @@ export const orders = sqliteTable('orders', {
   date: text('date').notNull(),
   kind: text('kind', { enum: ORDER_KINDS }).notNull(),
   note: text('note'),
-  total: integer('total').notNull(),
   createdAt: text('created_at').notNull(),
+  /** Derived: the sum of the lines' amounts. */
+  total: integer('total').notNull(),
 });
 
 export const orderLines = sqliteTable('order_lines', {
@@ -23,15 +24,36 @@ export const orderLines = sqliteTable('order_lines', {
   /** A decimal string, so that amounts are exact. */
   quantity: text('quantity').notNull(),
   unitPrice: integer('unit_price').notNull(),
+  /** Derived by `calculateLineAmount`. */
   amount: integer('amount').notNull(),
-  codeKey: text('code_key').notNull(),
 });
+
+/**
+ * The whole table is derived, by `rebuildDerivedOrderData`: one row for each distinct code and name in
+ * `order_lines`. Autocomplete, search and the Unregistered filter read it instead of every line.
+ */
+export const orderedProducts = sqliteTable(
+  'ordered_products',
+  {
+    productCode: text('product_code').notNull(),
+    productName: text('product_name').notNull(),
+    /** The price on the most recently entered order. */
+    unitPrice: integer('unit_price').notNull(),
+    lastUsedAt: text('last_used_at').notNull(),
+    /** `getProductKey`, which equals `products.code_key` for a registered product. */
+    productKey: text('product_key').notNull(),
+    searchKey: text('search_key').notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.productCode, table.productName] })],
+);
 
 export const products = sqliteTable('products', {
   code: text('code').notNull(),
   name: text('name').notNull(),
   unitPrice: integer('unit_price').notNull(),
+  /** Derived from `ordered_products`. Null if no order has the code. */
   lastUsedAt: text('last_used_at'),
+  // Derived by `buildProductRow`.
   codeKey: text('code_key').primaryKey(),
   searchKey: text('search_key').notNull(),
 });
@@ -40,3 +62,7 @@ export const salesTargets = sqliteTable('sales_targets', {
   periodStart: text('period_start').primaryKey(),
   amount: integer('amount').notNull(),
 });
+
+export type Order = typeof orders.$inferSelect;
+export type OrderLine = typeof orderLines.$inferSelect;
+export type Product = typeof products.$inferSelect;

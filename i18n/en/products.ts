@@ -1,1 +1,35 @@
-export const products = {};
+import { MAX_UNIT_PRICE } from '@/constants/limits';
+import { formatYen } from '@/utils/numberFormat';
+
+export const products = {
+  title: 'Product master',
+  add: 'Add product',
+  edit: 'Edit product',
+  delete: 'Delete product',
+  saved: 'Product saved',
+  deleted: 'Product deleted',
+  searchPlaceholder: 'Search code or name',
+  empty: 'No products in the master yet.',
+  fields: { code: 'Product code', name: 'Product name', unitPrice: 'Unit price' },
+  editHint: 'Changes here do not affect saved orders.',
+  registeredFilter: 'In master',
+  unregisteredFilter: 'Unregistered',
+  unregisteredBadge: 'unregistered',
+  unregisteredNotice_one: '{{count}} code on your orders is not in the master.',
+  unregisteredNotice_other: '{{count}} codes on your orders are not in the master.',
+  noneUnregistered: 'Every code on your orders is in the master.',
+  register: 'Add to master',
+  registerCode: 'Add to master, {{code}}',
+  registerAll: 'Add all',
+  registered_one: '{{count}} product added to the master',
+  registered_other: '{{count}} products added to the master',
+  masterPrice: 'Master {{price}}',
+  choose: 'Choose a product',
+  enterNew: 'Enter a new product',
+  noSuggestions: 'Products that you order are remembered and appear here.',
+  suggestionHint: 'Known products appear here as you type.',
+  errors: {
+    duplicateCode: 'This code is already in the master.',
+    unitPriceTooLarge: `The unit price can be at most ${formatYen(MAX_UNIT_PRICE)}.`,
+  },
+};

@@ -1,4 +1,64 @@
+import { MAX_ORDER_LINE_COUNT, MAX_ORDER_TOTAL, MAX_QUANTITY } from '@/constants/limits';
+import { formatNumber, formatYen } from '@/utils/numberFormat';
+
 import type { orders as source } from '../en/orders';
 import type { Translation } from '../types';
 
-export const orders: Translation<typeof source> = {};
+export const orders: Translation<typeof source> = {
+  add: '受注を入力',
+  addForDay: 'この日の受注を入力',
+  edit: '受注を編集',
+  newTitles: { sale: '受注を入力', return: '返品を入力' },
+  detailTitles: { sale: '受注の詳細', return: '返品の詳細' },
+  kinds: { sale: '売上', return: '返品' },
+  sections: { sale: '売上', return: '返品' },
+  saved: { sale: '受注を保存しました', return: '返品を保存しました' },
+  deleted: { sale: '受注を削除しました', return: '返品を削除しました' },
+  startReturn: 'この受注から返品を入力',
+  deletedCustomerHint: '選ばなければ「削除された顧客」のまま保存します。',
+  filterByCustomer: '顧客で絞り込む',
+  wholeHistory: 'すべての履歴',
+  emptyDay: 'この日の受注はありません。',
+  emptyHistory: 'この顧客の受注はまだありません。',
+  moreProducts: '{{product}} ほか{{otherCount}}点',
+  calendar: {
+    previousMonth: '前の月',
+    nextMonth: '次の月',
+    netSales: '純売上 {{amount}}',
+    closingMark: '締日',
+    holiday: '祝日',
+  },
+  fields: {
+    date: '日付',
+    description: '摘要',
+    quantity: '数量',
+    note: 'メモ',
+  },
+  notePlaceholder: '納品日やご要望など',
+  descriptionPlaceholder: '規格・荷姿など',
+  lines: '明細',
+  emptyLines: '商品を追加してください。',
+  newLine: '新しい商品',
+  editLine: '{{product}}を編集',
+  removeLine: '{{product}}を削除',
+  removeThisLine: 'この明細を削除',
+  quantityOf: '{{product}}の数量',
+  increaseQuantity: '{{product}}を増やす',
+  decreaseQuantity: '{{product}}を減らす',
+  repeatLastSale_one: '前回と同じ内容（{{date}}・{{count}}点）',
+  repeatLastSale_other: '前回と同じ内容（{{date}}・{{count}}点）',
+  usualProducts: 'この顧客がよく注文する商品',
+  addUsualProduct: '{{product}}を追加',
+  total_one: '合計 {{count}}点',
+  total_other: '合計 {{count}}点',
+  errors: {
+    invalidYen: '0以上の整数で入力してください。',
+    invalidQuantity: '数量は0より大きい値を入力してください。',
+    quantityTooLarge: `数量は${formatNumber(Number(MAX_QUANTITY))}までです。`,
+    quantityTooPrecise: '数量は小数第3位までで入力してください。',
+    productRequired: '商品名か商品コードを入力してください。',
+    noLines: '商品を1点以上追加してください。',
+    tooManyLines: `明細は${MAX_ORDER_LINE_COUNT}点までです。`,
+    totalTooLarge: `合計は${formatYen(MAX_ORDER_TOTAL)}までです。`,
+  },
+};

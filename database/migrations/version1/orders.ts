@@ -20,11 +20,21 @@ CREATE TABLE order_lines (
   quantity TEXT NOT NULL,
   unit_price INTEGER NOT NULL CHECK (unit_price >= 0),
   amount INTEGER NOT NULL CHECK (amount >= 0),
-  code_key TEXT NOT NULL,
   description TEXT
 ) STRICT;
 CREATE INDEX order_lines_by_order ON order_lines (order_id, position);
-CREATE INDEX order_lines_by_code ON order_lines (code_key);
+CREATE INDEX order_lines_by_product ON order_lines (product_code, product_name, order_id, unit_price);
+
+CREATE TABLE ordered_products (
+  product_code TEXT NOT NULL,
+  product_name TEXT NOT NULL,
+  unit_price INTEGER NOT NULL,
+  last_used_at TEXT NOT NULL,
+  product_key TEXT NOT NULL,
+  search_key TEXT NOT NULL,
+  PRIMARY KEY (product_code, product_name)
+) STRICT;
+CREATE INDEX ordered_products_by_key ON ordered_products (product_key, last_used_at);
 
 CREATE TABLE products (
   code_key TEXT NOT NULL PRIMARY KEY,
