@@ -4,6 +4,7 @@ import type { LockRecord } from '@/domain/lock';
 import type { Settings } from '@/domain/settings';
 
 import type { AppServices } from './AppServices';
+import { deleteOrphanedFiles } from './files/documentFiles';
 import { deleteLockRecord, readLockRecord } from './lock/lockStorage';
 import { readSettings } from './settingsStorage';
 
@@ -28,6 +29,7 @@ export async function startApp(services: AppServices): Promise<StartupResult> {
   const [settings, lockRecord] = await Promise.all([
     readSettings(services.keyValueStore),
     readLockRecord(services.secureStore),
+    deleteOrphanedFiles(database, services.fileStore),
   ]);
   return { database, settings, lockRecord };
 }

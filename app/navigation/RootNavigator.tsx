@@ -10,6 +10,7 @@ import { useThemeColors } from '@/hooks/useThemeColors';
 
 import { StackNavigator } from './StackNavigator';
 import { CallLogOffer } from '../activities/CallLogOffer';
+import { PendingPhotoRecovery } from '../handbook/PendingPhotoRecovery';
 
 function HiddenBehindSheets({ children }: PropsWithChildren): ReactNode {
   const isSheetOpen = useOpenSheetStore((state) => state.openSheetCount > 0);
@@ -43,6 +44,7 @@ export function RootNavigator(): ReactNode {
           <StackNavigator />
         </HiddenBehindSheets>
         <CallLogOffer />
+        <PendingPhotoRecovery />
       </PortalProvider>
       <ToastHost />
     </NavigationContainer>

@@ -1,1 +1,39 @@
-export const handbook = {};
+import { MAX_DOCUMENT_BYTES, MAX_DOCUMENT_COUNT } from '@/constants/limits';
+
+export const handbook = {
+  title: 'Handbook',
+  searchPlaceholder: 'Title, customer or category',
+  capacity: `{{documentCount}} / ${MAX_DOCUMENT_COUNT}`,
+  capacityLabel: 'Documents stored',
+  categories: { card: 'Business card', photo: 'Photo', quote: 'Quote', other: 'Other' },
+  fields: { title: 'Title', category: 'Category' },
+  empty: 'Keep business cards, photos and quotes at hand, even offline.',
+  emptyForCustomer: 'No documents for this customer yet.',
+  add: 'Add document',
+  added: 'Document added',
+  addedOn: 'Added {{date}}',
+  edit: 'Edit document',
+  takePhoto: 'Take a photo',
+  pickPhoto: 'Choose a photo',
+  pickFile: 'Choose a file',
+  photoTitle: 'Photo, {{date}}',
+  limitReached: `The local edition holds up to ${MAX_DOCUMENT_COUNT} documents.`,
+  tooLarge: `This file is too large. A document can be up to ${MAX_DOCUMENT_BYTES / 1024 ** 2} MB.`,
+  pickFailed: 'The file could not be read. Try again or choose another one.',
+  cameraDeniedTitle: 'Camera access is off',
+  cameraDeniedMessage:
+    'To take a photo, allow Meguri to use the camera in your phone’s settings. You can still choose a photo or a file.',
+  fileMissing: 'File missing',
+  fileMissingMessage:
+    'This document’s file is no longer on the phone. Restore a backup, or delete the document and add it again.',
+  opensExternally: 'This file opens in another app.',
+  previewFailed: 'This file could not be shown here.',
+  openFile: 'Open in another app',
+  shareFailed: 'Could not share. Check the free space and try again.',
+  zoomIn: 'Zoom in',
+  zoomOut: 'Zoom out',
+  delete: 'Delete document',
+  deleteTitle: 'Delete “{{title}}”?',
+  deleteMessage: 'Its file is removed from the handbook. This cannot be undone.',
+  deleted: 'Document deleted',
+};

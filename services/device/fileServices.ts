@@ -1,7 +1,49 @@
-import { Linking } from 'react-native';
+import { File } from 'expo-file-system';
+import { startActivityAsync } from 'expo-intent-launcher';
+import { shareAsync } from 'expo-sharing';
+import { Linking, Platform } from 'react-native';
 
+import { deviceFilePicker } from './filePicker';
+import { deviceFileStore } from './fileStore';
+import { IosPdfView } from './IosPdfView';
+import { shrinkDevicePhoto } from './shrinkPhoto';
 import type { FileServices } from '../files/FileServices';
 
+const FLAG_GRANT_READ_URI_PERMISSION = 1;
+
+async function shareTemporaryFile(temporaryUri: string, mimeType: string): Promise<void> {
+  try {
+    await shareAsync(temporaryUri, { mimeType });
+  } finally {
+    // On Android the receiving app may read the file after shareAsync resolves, so the next launch deletes it.
+    if (Platform.OS === 'ios') await deviceFileStore.deleteTemporaryFile(temporaryUri);
+  }
+}
+
+async function openFileExternally(uri: string, mimeType: string): Promise<boolean> {
+  // iOS passes a file to another app only through the share sheet.
+  if (Platform.OS === 'ios') return false;
+  try {
+    await startActivityAsync('android.intent.action.VIEW', {
+      data: new File(uri).contentUri,
+      type: mimeType,
+      flags: FLAG_GRANT_READ_URI_PERMISSION,
+    });
+    return true;
+  } catch {
+    return false;
+  }
+}
+
 export function createDeviceFileServices(): FileServices {
-  return { openAppSettings: () => Linking.openSettings() };
+  return {
+    fileStore: deviceFileStore,
+    filePicker: deviceFilePicker,
+    shrinkPhoto: shrinkDevicePhoto,
+    shareTemporaryFile,
+    // Android's WebView cannot render a PDF.
+    PdfView: Platform.OS === 'ios' ? IosPdfView : null,
+    openFileExternally,
+    openAppSettings: () => Linking.openSettings(),
+  };
 }

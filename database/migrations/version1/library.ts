@@ -5,7 +5,7 @@ CREATE TABLE documents (
   customer_id TEXT REFERENCES customers (id) ON DELETE SET NULL,
   is_customer_deleted INTEGER NOT NULL CHECK (is_customer_deleted IN (0, 1)),
   category TEXT NOT NULL CHECK (category IN ('card', 'photo', 'quote', 'other')),
-  file_path TEXT NOT NULL,
+  file_path TEXT NOT NULL UNIQUE,
   mime_type TEXT NOT NULL,
   created_at TEXT NOT NULL,
   search_key TEXT NOT NULL
@@ -19,4 +19,6 @@ CREATE TABLE knowledge_entries (
   search_key TEXT NOT NULL,
   body TEXT NOT NULL
 ) STRICT;
+CREATE INDEX knowledge_entries_by_time ON knowledge_entries (updated_at);
+CREATE INDEX knowledge_entries_by_category ON knowledge_entries (category, updated_at);
 `;

@@ -1,0 +1,56 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Badge } from '@/components/ui/Badge';
+import { Chip } from '@/components/ui/Chip';
+import { MIN_TOUCH_SIZE, SPACING } from '@/constants/tokens';
+import type { DocumentSummary } from '@/database/repositories/documents';
+import { useDateFormatter } from '@/hooks/useLocale';
+import { joinDetails } from '@/utils/text';
+
+export function DocumentHeading({ document }: { document: DocumentSummary }): ReactNode {
+  const { customerId, customerName } = document;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatDate } = useDateFormatter();
+
+  return (
+    <View style={styles.heading}>
+      <AppText role="heading" variant="recordName" selectable>
+        {document.title}
+      </AppText>
+      <View style={styles.metadata}>
+        <Badge tone="primary" label={t(`handbook.categories.${document.category}`)} />
+        <AppText variant="caption" color="textSecondary" style={styles.date}>
+          {joinDetails([
+            t('handbook.addedOn', { date: formatDate(document.createdAt) }),
+            document.isCustomerDeleted && t('customers.deletedCustomer'),
+          ])}
+        </AppText>
+        {customerId !== null && customerName !== null && (
+          <Chip
+            label={customerName}
+            trailingIcon="chevron-forward"
+            onPress={() => navigation.navigate('CustomerDetail', { customerId })}
+          />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.xs },
+  metadata: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+  },
+  date: { flexGrow: 1 },
+});

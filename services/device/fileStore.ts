@@ -1,0 +1,66 @@
+import { Directory, File, Paths } from 'expo-file-system';
+
+import type { FileStore } from '../files/FileStore';
+
+// A subdirectory, because the document directory also holds the database.
+const STORE_DIRECTORY_NAME = 'handbook';
+const OUTGOING_DIRECTORY_NAME = 'outgoing';
+// The last three names are fixed in the native code of the Expo modules that write to them.
+const TEMPORARY_DIRECTORY_NAMES = [
+  OUTGOING_DIRECTORY_NAME,
+  'DocumentPicker',
+  'ImagePicker',
+  'ImageManipulator',
+];
+
+function ensureDirectory(parent: Directory, name: string): Directory {
+  const directory = new Directory(parent, name);
+  if (!directory.exists) directory.create();
+  return directory;
+}
+
+function getStoreDirectory(): Directory {
+  return ensureDirectory(Paths.document, STORE_DIRECTORY_NAME);
+}
+
+function getChildFile(directory: Directory, fileName: string): File {
+  if (!/^[^./][^/]*$/.test(fileName)) {
+    throw new RangeError(`fileName must have no slash and no leading dot, received "${fileName}"`);
+  }
+  return new File(directory, fileName);
+}
+
+function getStoredFile(filePath: string): File {
+  return getChildFile(getStoreDirectory(), filePath);
+}
+
+function deleteIfPresent(entry: File | Directory): void {
+  if (entry.exists) entry.delete();
+}
+
+export const deviceFileStore: FileStore = {
+  async findFileUri(filePath) {
+    const file = getStoredFile(filePath);
+    return file.exists ? file.uri : null;
+  },
+  async listFilePaths() {
+    const entries = getStoreDirectory().list();
+    return entries.map((entry) => entry.name);
+  },
+  async writeFile(filePath, bytes) {
+    const file = getStoredFile(filePath);
+    file.create({ overwrite: true });
+    return file.write(bytes);
+  },
+  storeTemporaryFile: async (temporaryUri, filePath) => new File(temporaryUri).copy(getStoredFile(filePath)),
+  deleteFile: async (filePath) => deleteIfPresent(getStoredFile(filePath)),
+  async createTemporaryCopy(filePath, fileName) {
+    const copy = getChildFile(ensureDirectory(Paths.cache, OUTGOING_DIRECTORY_NAME), fileName);
+    await getStoredFile(filePath).copy(copy, { overwrite: true });
+    return copy.uri;
+  },
+  deleteTemporaryFile: async (temporaryUri) => deleteIfPresent(new File(temporaryUri)),
+  async clearTemporaryFiles() {
+    for (const name of TEMPORARY_DIRECTORY_NAMES) deleteIfPresent(new Directory(Paths.cache, name));
+  },
+};
