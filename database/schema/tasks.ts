@@ -18,11 +18,16 @@ export const tasks = sqliteTable('tasks', {
   dueAt: text('due_at'),
   reminderAt: text('reminder_at'),
   repeat: text('repeat', { enum: TASK_REPEATS }),
+  /** The day of the month that a monthly series returns to after a shorter month. Null means the day of `dueAt`. */
+  repeatDay: integer('repeat_day'),
+  /** The occurrence that completing this task created. It is not a foreign key, and may name a deleted task. */
+  nextTaskId: text('next_task_id'),
   done: integer('done', { mode: 'boolean' }).notNull(),
   completedAt: text('completed_at'),
   archived: integer('archived', { mode: 'boolean' }).notNull(),
   archivedAt: text('archived_at'),
   createdAt: text('created_at').notNull(),
+  // Derived by `buildTaskKeys`.
   searchKey: text('search_key').notNull(),
 });
 
@@ -61,3 +66,9 @@ export const actionRunItems = sqliteTable(
   },
   (table) => [primaryKey({ columns: [table.runId, table.customerId] })],
 );
+
+export type Task = typeof tasks.$inferSelect;
+export type TaskCategory = typeof taskCategories.$inferSelect;
+export type ActionTemplate = typeof actionTemplates.$inferSelect;
+export type ActionRun = typeof actionRuns.$inferSelect;
+export type ActionRunItem = typeof actionRunItems.$inferSelect;

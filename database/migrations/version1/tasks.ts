@@ -15,6 +15,8 @@ CREATE TABLE tasks (
   due_at TEXT,
   reminder_at TEXT,
   repeat TEXT CHECK (repeat IN ('daily', 'weekly', 'monthly', 'monthEnd')),
+  repeat_day INTEGER CHECK (repeat_day BETWEEN 1 AND 31),
+  next_task_id TEXT,
   done INTEGER NOT NULL CHECK (done IN (0, 1)),
   completed_at TEXT,
   archived INTEGER NOT NULL CHECK (archived IN (0, 1)),
@@ -23,7 +25,8 @@ CREATE TABLE tasks (
   search_key TEXT NOT NULL
 ) STRICT;
 CREATE INDEX tasks_by_state ON tasks (archived, done, due_at);
-CREATE INDEX tasks_by_customer ON tasks (customer_id);
+CREATE INDEX tasks_by_completion ON tasks (archived, done, completed_at);
+CREATE INDEX tasks_by_customer ON tasks (customer_id, archived, done);
 CREATE INDEX tasks_by_category ON tasks (category_id);
 
 CREATE TABLE action_templates (
@@ -57,4 +60,5 @@ CREATE TABLE action_run_items (
   PRIMARY KEY (run_id, customer_id)
 ) STRICT;
 CREATE INDEX action_run_items_by_customer ON action_run_items (customer_id);
+CREATE INDEX action_run_items_by_state ON action_run_items (done, run_id);
 `;
