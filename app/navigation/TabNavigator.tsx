@@ -5,6 +5,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '@/components/ui/Icon';
 import { TYPOGRAPHY } from '@/constants/tokens';
+import { useAutoArchive } from '@/hooks/useAutoArchive';
+import { useNotificationTaps } from '@/hooks/useNotificationTaps';
+import { useReminderSync } from '@/hooks/useReminderSync';
+import { useActiveTaskCountQuery } from '@/hooks/useTaskQueries';
 import { useThemeColors } from '@/hooks/useThemeColors';
 
 import type { TabParamList } from './types';
@@ -38,6 +42,12 @@ export function TabNavigator(): ReactNode {
   const { t } = useTranslation();
   const colors = useThemeColors();
   const insets = useSafeAreaInsets();
+  const activeTaskCount = useActiveTaskCountQuery().data;
+
+  // The tabs are the root of the stack, so these hooks stay mounted below every other screen.
+  useReminderSync();
+  useAutoArchive();
+  useNotificationTaps();
 
   return (
     <Tabs.Navigator
@@ -46,6 +56,7 @@ export function TabNavigator(): ReactNode {
         tabBarInactiveTintColor: colors.textSecondary,
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: TYPOGRAPHY.badge,
+        tabBarBadgeStyle: { fontSize: TYPOGRAPHY.badge.fontSize, fontWeight: TYPOGRAPHY.badge.fontWeight },
         tabBarAllowFontScaling: false,
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
       }}
@@ -68,7 +79,10 @@ export function TabNavigator(): ReactNode {
       <Tabs.Screen
         name="Tasks"
         component={TaskListScreen}
-        options={buildTabOptions(t('shell.tabs.tasks'), 'checkbox')}
+        options={{
+          ...buildTabOptions(t('shell.tabs.tasks'), 'checkbox'),
+          tabBarBadge: activeTaskCount === 0 ? undefined : activeTaskCount,
+        }}
       />
     </Tabs.Navigator>
   );

@@ -1,4 +1,45 @@
 import type { actionLists as source } from '../en/actionLists';
 import type { Translation } from '../types';
 
-export const actionLists: Translation<typeof source> = {};
+export const actionLists: Translation<typeof source> = {
+  title: '行動リスト',
+  empty: '集金や定期訪問、資料配布をリストにして、顧客ごとにチェックできます。',
+  emptyForCustomer: 'この顧客が入っているリストはありません。',
+  openLists: '行動リストを開く',
+  templates: 'テンプレート',
+  inProgress: '実行中',
+  unfinishedRuns: '実行中のリスト',
+  history: '実行履歴',
+  template: {
+    add: 'テンプレートを追加',
+    new: '新しいテンプレート',
+    edit: 'テンプレートを編集',
+    delete: 'テンプレートを削除',
+    saved: 'テンプレートを保存しました',
+    deleted: 'テンプレートを削除しました。実行履歴は残ります。',
+    name: 'リスト名',
+    namePlaceholder: '例：月末の集金',
+    customers: '対象の顧客',
+    customersHint: '訪問する順に並べてください。',
+    chooseCustomers: '顧客を選ぶ',
+    confirmSelection: '決定（{{selectedCount}}件）',
+    removeCustomer: '{{name}}を外す',
+    noCustomers: '顧客を追加すると開始できます。',
+    customerCount_one: '顧客{{count}}件',
+    customerCount_other: '顧客{{count}}件',
+  },
+  run: {
+    start: '開始',
+    startLabel: '{{name}}を開始',
+    startedOn: '{{date}}開始',
+    remaining: '残り{{remainingCount}}件',
+    finished: 'すべて完了',
+    progress: '進み具合',
+    itemDone: '完了',
+    itemPending: '未完了',
+    unchecked: 'チェックを外しました',
+    delete: 'この実行記録を削除',
+    deleted: '実行記録を削除しました',
+    empty: 'このリストの顧客はすべて削除されています。',
+  },
+};

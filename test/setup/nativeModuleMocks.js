@@ -18,3 +18,8 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: () => ({ ...viewport, height: 60 }),
   };
 });
+
+// Jest resolves this subpath to a second copy of the library under lib/, with its own gesture registry.
+jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
+  require('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
+);

@@ -1,0 +1,88 @@
+import { useRecyclingState } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Swipeable, {
+  SwipeDirection,
+  type SwipeableMethods,
+} from 'react-native-gesture-handler/ReanimatedSwipeable';
+
+import { SPACING, type ColorName } from '@/constants/tokens';
+import { useArchiveAction, useCompletionAction } from '@/hooks/useTaskActions';
+import { useThemeColors } from '@/hooks/useThemeColors';
+
+import { TaskRow, type TaskRowProps } from './TaskRow';
+import { AppText } from '../ui/AppText';
+import { Icon, type IconName } from '../ui/Icon';
+
+const ACTION_WIDTH = 96;
+const TRIGGER_DISTANCE = 80;
+
+function SwipeAction({ icon, label, color }: { icon: IconName; label: string; color: ColorName }): ReactNode {
+  const colors = useThemeColors();
+  return (
+    <View aria-hidden style={[styles.action, { backgroundColor: colors[color] }]}>
+      <Icon name={icon} color="onFill" />
+      <AppText variant="badge" color="onFill" isCentered>
+        {label}
+      </AppText>
+    </View>
+  );
+}
+
+/** A `TaskRow` that a right swipe completes and a left swipe archives. The task's detail has buttons for both. */
+export function SwipeableTaskRow({ task, ...rowProps }: TaskRowProps): ReactNode {
+  const colors = useThemeColors();
+  const swipeableRef = useRef<SwipeableMethods>(null);
+  const [isDragged, setIsDragged] = useRecyclingState(false, [task.id]);
+  const completionAction = useCompletionAction(task);
+  const archiveAction = useArchiveAction(task);
+
+  // FlashList reuses this instance, including its swipe offset, for other tasks.
+  useEffect(() => swipeableRef.current?.reset(), [task.id]);
+
+  function handleSwipe(direction: SwipeDirection): void {
+    const action = direction === SwipeDirection.RIGHT ? completionAction : archiveAction;
+    action.onPress();
+    swipeableRef.current?.close();
+  }
+
+  return (
+    <Swipeable
+      ref={swipeableRef}
+      leftThreshold={TRIGGER_DISTANCE}
+      rightThreshold={TRIGGER_DISTANCE}
+      overshootLeft={false}
+      overshootRight={false}
+      renderLeftActions={() => (
+        <SwipeAction
+          icon={task.done ? 'arrow-undo-outline' : 'checkmark'}
+          label={completionAction.label}
+          color="success"
+        />
+      )}
+      renderRightActions={() => (
+        <SwipeAction icon="archive-outline" label={archiveAction.label} color="primary" />
+      )}
+      onSwipeableOpenStartDrag={() => setIsDragged(true)}
+      onSwipeableWillOpen={handleSwipe}
+      onSwipeableWillClose={() => setIsDragged(false)}
+      childrenContainerStyle={{ backgroundColor: colors.surface }}
+    >
+      {/* The row moves with the pointer, so the release of a swipe must not count as a press. */}
+      <View collapsable={false} style={isDragged && styles.dragged}>
+        <TaskRow task={task} {...rowProps} />
+      </View>
+    </Swipeable>
+  );
+}
+
+const styles = StyleSheet.create({
+  dragged: { pointerEvents: 'none' },
+  action: {
+    width: ACTION_WIDTH,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    padding: SPACING.xs,
+  },
+});
