@@ -19,7 +19,7 @@ export function DocumentHeading({ document }: { document: DocumentSummary }): Re
 
   return (
     <View style={styles.heading}>
-      <AppText role="heading" variant="recordName" selectable>
+      <AppText role="heading" variant="recordName" numberOfLines={3} selectable>
         {document.title}
       </AppText>
       <View style={styles.metadata}>

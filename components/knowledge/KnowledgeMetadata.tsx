@@ -7,7 +7,6 @@ import type { KnowledgeSummary } from '@/database/repositories/knowledgeEntries'
 import { useDateFormatter } from '@/hooks/useLocale';
 
 import { AppText } from '../ui/AppText';
-import { Badge } from '../ui/Badge';
 
 /** An entry's category and date of update. */
 export function KnowledgeMetadata({ entry }: { entry: KnowledgeSummary }): ReactNode {
@@ -16,11 +15,11 @@ export function KnowledgeMetadata({ entry }: { entry: KnowledgeSummary }): React
   return (
     <View style={styles.row}>
       {entry.category !== '' && (
-        <View style={styles.category}>
-          <Badge tone="primary" label={entry.category} />
-        </View>
+        <AppText variant="label" color="primaryText" numberOfLines={1} style={styles.category}>
+          {entry.category}
+        </AppText>
       )}
-      <AppText variant="caption" color="textSecondary">
+      <AppText variant="caption" color="textSecondary" style={styles.date}>
         {t('knowledge.updatedOn', { date: formatDate(entry.updatedAt) })}
       </AppText>
     </View>
@@ -28,6 +27,7 @@ export function KnowledgeMetadata({ entry }: { entry: KnowledgeSummary }): React
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm, marginTop: 6 },
-  category: { maxWidth: '100%' },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, marginTop: SPACING.xs },
+  category: { flexShrink: 1 },
+  date: { flexShrink: 0 },
 });

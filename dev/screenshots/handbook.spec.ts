@@ -2,6 +2,8 @@ import { defineScene } from './defineScene';
 import { openFirstCustomer } from './navigation';
 import { drawBusinessCard } from '../data/documentDrawings';
 
+// Chromium's PDF viewer emits no event after its first paint.
+const PDF_RENDER_DELAY_MS = 3000;
 const CARD = drawBusinessCard('青葉ベーカリー', '仕入担当', ['TEL 045-000-0124'], '#B45309');
 const CARD_FILE = { name: '仕入担当の名刺.svg', mimeType: CARD.mimeType, buffer: Buffer.from(CARD.content) };
 
@@ -71,8 +73,12 @@ defineScene('handbook-missing-files', 'sample', async (preview, t) => {
 
 defineScene('document-image', 'sample', (preview, t) => openDocument(preview, t, /夏ギフト見積書/));
 defineScene('document-limits', 'limits', (preview, t) => openDocument(preview, t, /店長の名刺/));
-defineScene('document-pdf', 'sample', (preview, t) => openDocument(preview, t, /価格表/));
 defineScene('document-new', 'sample', (preview, t) => pickFile(preview, t, CARD_FILE));
+
+defineScene('document-pdf', 'sample', async (preview, t) => {
+  await openDocument(preview, t, /価格表/);
+  await preview.page.waitForTimeout(PDF_RENDER_DELAY_MS);
+});
 
 defineScene('document-zoomed', 'sample', async (preview, t) => {
   await openDocument(preview, t, /夏ギフト見積書/);

@@ -25,6 +25,7 @@ defineScene('lock-settings', 'empty', enableLock);
 
 defineScene('lock-disable', 'empty', async (preview, t) => {
   await enableLock(preview, t);
+  await preview.getText(t('lock.enabled')).waitFor({ state: 'hidden' });
   await preview.tapControl('switch', t('lock.enable'));
 });
 

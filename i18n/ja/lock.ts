@@ -4,7 +4,7 @@ import type { Translation } from '../types';
 export const lock: Translation<typeof source> = {
   title: 'ロック',
   enable: 'アプリをロック',
-  enabled: '起動時と、アプリを1分以上離れたときにロックします。',
+  enabled: 'ロックをオンにしました。起動時と、アプリを1分以上離れたときにロックされます。',
   disable: 'ロックをオフにする',
   disabled: 'ロックをオフにしました',
   setPasscode: 'パスコードを設定',
