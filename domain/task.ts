@@ -5,7 +5,6 @@ import { addIsoDays, getDayStart, type IsoDate, type IsoDateTime } from '@/utils
 import { createUniqueNameSchema, isoDateTimeSchema, shortTextSchema, withMessage } from './fieldSchemas';
 
 export const TASK_PRIORITIES = ['high', 'medium', 'low'] as const;
-export type TaskPriority = (typeof TASK_PRIORITIES)[number];
 
 export const TASK_REPEATS = ['daily', 'weekly', 'monthly', 'monthEnd'] as const;
 export type TaskRepeat = (typeof TASK_REPEATS)[number];

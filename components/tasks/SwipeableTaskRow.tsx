@@ -16,6 +16,8 @@ import { Icon, type IconName } from '../ui/Icon';
 
 const ACTION_WIDTH = 96;
 const TRIGGER_DISTANCE = 80;
+// A quarter of the library's default mass halves the time that the row takes to close.
+const SPRING_OPTIONS = { mass: 0.5 };
 
 function SwipeAction({ icon, label, color }: { icon: IconName; label: string; color: ColorName }): ReactNode {
   const colors = useThemeColors();
@@ -33,7 +35,7 @@ function SwipeAction({ icon, label, color }: { icon: IconName; label: string; co
 export function SwipeableTaskRow({ task, ...rowProps }: TaskRowProps): ReactNode {
   const colors = useThemeColors();
   const swipeableRef = useRef<SwipeableMethods>(null);
-  const [isDragged, setIsDragged] = useRecyclingState(false, [task.id]);
+  const [isSwiping, setIsSwiping] = useRecyclingState(false, [task.id]);
   const completionAction = useCompletionAction(task);
   const archiveAction = useArchiveAction(task);
 
@@ -51,6 +53,7 @@ export function SwipeableTaskRow({ task, ...rowProps }: TaskRowProps): ReactNode
       ref={swipeableRef}
       leftThreshold={TRIGGER_DISTANCE}
       rightThreshold={TRIGGER_DISTANCE}
+      animationOptions={SPRING_OPTIONS}
       overshootLeft={false}
       overshootRight={false}
       renderLeftActions={() => (
@@ -63,21 +66,18 @@ export function SwipeableTaskRow({ task, ...rowProps }: TaskRowProps): ReactNode
       renderRightActions={() => (
         <SwipeAction icon="archive-outline" label={archiveAction.label} color="primary" />
       )}
-      onSwipeableOpenStartDrag={() => setIsDragged(true)}
+      onSwipeableOpenStartDrag={() => setIsSwiping(true)}
       onSwipeableWillOpen={handleSwipe}
-      onSwipeableWillClose={() => setIsDragged(false)}
+      onSwipeableClose={() => setIsSwiping(false)}
       childrenContainerStyle={{ backgroundColor: colors.surface }}
     >
       {/* The row moves with the pointer, so the release of a swipe must not count as a press. */}
-      <View collapsable={false} style={isDragged && styles.dragged}>
-        <TaskRow task={task} {...rowProps} />
-      </View>
+      <TaskRow task={task} isPressIgnored={isSwiping} {...rowProps} />
     </Swipeable>
   );
 }
 
 const styles = StyleSheet.create({
-  dragged: { pointerEvents: 'none' },
   action: {
     width: ACTION_WIDTH,
     alignItems: 'center',

@@ -38,10 +38,16 @@ export interface TaskRowProps {
   searchText?: string;
   /** For a list that belongs to one customer. */
   isCustomerHidden?: boolean;
+  isPressIgnored?: boolean;
 }
 
 /** A row that opens the task's detail, with a checkbox that completes or reopens it. */
-export function TaskRow({ task, searchText = '', isCustomerHidden }: TaskRowProps): ReactNode {
+export function TaskRow({
+  task,
+  searchText = '',
+  isCustomerHidden,
+  isPressIgnored,
+}: TaskRowProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const formatRelativeTime = useRelativeTimeFormatter();
@@ -66,8 +72,16 @@ export function TaskRow({ task, searchText = '', isCustomerHidden }: TaskRowProp
     task.important && t('tasks.fields.important'),
   ]);
 
+  function toggleDone(): void {
+    if (!isPressIgnored) completionAction.onPress();
+  }
+
+  function openDetail(): void {
+    if (!isPressIgnored) navigation.navigate('TaskDetail', { taskId: task.id });
+  }
+
   return (
-    <CheckboxRow label={task.title} isChecked={task.done} onToggle={completionAction.onPress}>
+    <CheckboxRow label={task.title} isChecked={task.done} onToggle={toggleDone}>
       <ListRow
         aria-label={accessibleName}
         title={
@@ -87,7 +101,7 @@ export function TaskRow({ task, searchText = '', isCustomerHidden }: TaskRowProp
           </>
         }
         trailing={!task.done && <TaskIndicators task={task} />}
-        onPress={() => navigation.navigate('TaskDetail', { taskId: task.id })}
+        onPress={openDetail}
       />
     </CheckboxRow>
   );

@@ -70,6 +70,19 @@ defineTaskScene('task-list-all-done', 'sample', async (preview, t) => {
   await preview.tapButton(new RegExp(`^${t('tasks.show')}`));
 });
 
+defineTaskScene('task-customer-filter', 'sample', async (preview, t) => {
+  await preview.tapButton(t('customers.customer'));
+  await preview.tapControl('checkbox', /^石川酒店/);
+  await preview.tapButton('石川酒店');
+});
+
+defineTaskScene('task-detail-archived', 'sample', async (preview, t) => {
+  await preview.tapControl('checkbox', t('tasks.fields.important'));
+  await preview.getControl('checkbox', '先月分の集金').waitFor({ state: 'hidden' });
+  await preview.tapButton(/^価格改定のご案内/);
+  await preview.tapButton(t('tasks.actions.archive'));
+});
+
 defineTaskScene('task-category-filter', 'sample', (preview, t) =>
   preview.tapButton(t('tasks.fields.category')),
 );

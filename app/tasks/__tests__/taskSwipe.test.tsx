@@ -88,6 +88,18 @@ test.each([
   expect(await readAllTasks(app.database)).toMatchObject([expectedState]);
 });
 
+test.each([
+  [0, false],
+  [ANIMATION_DURATION_MS, true],
+])('a press on the checkbox %i ms after a short swipe gives done=%s', async (delayMs, done) => {
+  await swipeRow(40);
+  await advanceTime(delayMs);
+
+  await pressControl('checkbox', 'Send the quote');
+
+  expect(await readAllTasks(app.database)).toMatchObject([{ done }]);
+});
+
 test('a swipe plays a haptic', async () => {
   await swipeRow(150);
 
