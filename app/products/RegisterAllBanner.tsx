@@ -19,7 +19,11 @@ export function RegisterAllBanner({ unregisteredCount }: { unregisteredCount: nu
       tone="warning"
       icon="alert-circle-outline"
       message={t('products.unregisteredNotice', { count: unregisteredCount })}
-      actions={[{ label: t('products.registerAll'), onPress: registerMutation.mutate }]}
+      actions={
+        registerMutation.isPending
+          ? []
+          : [{ label: t('products.registerAll'), onPress: registerMutation.mutate }]
+      }
     />
   );
 }

@@ -85,12 +85,12 @@ export function SalesSummaryCard({ summary, onEditTarget }: SalesSummaryCardProp
             onPress={onEditTarget}
           />
         ) : (
-          <AppText variant="secondary" color="onFill">
+          <AppText variant="secondary" color="onFill" style={styles.targetText}>
             {targetText ?? t('progress.noTarget')}
           </AppText>
         )}
         {remainingAmount !== null && (
-          <AppText variant="label" color="onFill">
+          <AppText variant="label" color="onFill" style={styles.targetText}>
             {describeRemainingAmount(remainingAmount, t)}
           </AppText>
         )}
@@ -102,5 +102,6 @@ export function SalesSummaryCard({ summary, onEditTarget }: SalesSummaryCardProp
 const styles = StyleSheet.create({
   card: { borderRadius: RADIUS.sheet, padding: SPACING.lg, paddingBottom: SPACING.xs },
   orderCounts: { marginBottom: SPACING.sm },
+  targetText: { paddingVertical: SPACING.sm },
   targetRow: { minHeight: MIN_TOUCH_SIZE, alignItems: 'center', alignContent: 'center' },
 });

@@ -1,16 +1,14 @@
+import type { Preview } from '@/test/browser/previewFixture';
 import type { TFunction } from 'i18next';
 
-import type { Preview } from '@/test/browser/previewFixture';
-
 import { defineScene } from './defineScene';
-import { openFirstCustomer } from './navigation';
 
 function openOrdersTab(preview: Preview, t: TFunction): Promise<void> {
   return preview.tapControl('tab', t('shell.tabs.orders'));
 }
 
 async function startOrder(preview: Preview, t: TFunction): Promise<void> {
-  await openFirstCustomer(preview, t);
+  await preview.tapButton(/^田中青果/);
   await preview.tapButton(t('customers.addOrderLabel'));
 }
 
@@ -40,7 +38,7 @@ for (const dataSet of ['sample', 'limits'] as const) {
 }
 
 defineScene('orders-customer-tab', 'sample', async (preview, t) => {
-  await openFirstCustomer(preview, t);
+  await preview.tapButton(/^田中青果/);
   await preview.tapControl('tab', t('customers.tabs.orders'));
 });
 

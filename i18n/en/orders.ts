@@ -17,12 +17,12 @@ export const orders = {
   wholeHistory: 'All history',
   emptyDay: 'No orders on this day.',
   emptyHistory: 'No orders from this customer yet.',
-  moreProducts: '{{product}} and {{otherCount}} more',
+  moreProducts: '{{product}} +{{otherCount}}',
   calendar: {
     previousMonth: 'Previous month',
     nextMonth: 'Next month',
     netSales: 'Net sales {{amount}}',
-    closingMark: 'Close',
+    closingMark: 'Closing',
     holiday: 'Public holiday',
   },
   fields: {

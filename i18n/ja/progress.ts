@@ -25,7 +25,7 @@ export const progress: Translation<typeof source> = {
   remainingAmount: 'あと {{amount}}',
   targetReached: '目標達成',
   editTarget: '目標を変更',
-  targetHint: '{{period}}の目標金額（円）です。空欄なら目標なしになります。',
+  targetHint: '{{period}}の金額。空欄なら目標なし。',
   usePreviousTarget: '前回と同じ目標 {{amount}}',
   targetTooLarge: `目標は${formatYen(MAX_ORDER_TOTAL)}までです。`,
   previousYear: '前年同期',

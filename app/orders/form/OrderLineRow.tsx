@@ -82,11 +82,11 @@ export const OrderLineRow = memo(function OrderLineRow(props: OrderLineProps): R
                 ? t('orders.fields.quantity')
                 : joinDetails([productCode, unitPrice !== undefined && formatYen(unitPrice), description])}
             </AppText>
+            <MasterStatus productCode={productCode} unitPrice={unitPrice} onRegister={registerLineProduct} />
           </View>
           <QuantityStepper {...props} productLabel={productLabel} />
         </View>
       </FieldFrame>
-      <MasterStatus productCode={productCode} unitPrice={unitPrice} onRegister={registerLineProduct} />
       {isExpanded && (
         <TextButton
           color="dangerText"
