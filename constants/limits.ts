@@ -15,8 +15,10 @@ export const MAX_DAY_COUNT_SETTING = 365;
 const BYTES_PER_MEGABYTE = 1024 * 1024;
 export const MAX_DOCUMENT_COUNT = 10;
 export const MAX_DOCUMENT_BYTES = 20 * BYTES_PER_MEGABYTE;
-export const MAX_IMPORT_BYTES = 20 * BYTES_PER_MEGABYTE;
+export const MAX_IMPORT_MEGABYTES = 20;
+export const MAX_IMPORT_BYTES = MAX_IMPORT_MEGABYTES * BYTES_PER_MEGABYTE;
 export const MAX_IMPORT_ROW_COUNT = 50_000;
+export const MAX_IMPORT_COLUMN_COUNT = 500;
 export const MAX_BACKUP_BYTES = 500 * BYTES_PER_MEGABYTE;
 
 /** The number of rows that a long list loads first. */

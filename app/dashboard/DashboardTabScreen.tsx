@@ -20,6 +20,7 @@ import { NeedsActionRow } from './NeedsActionRow';
 import { ShortcutGrid } from './ShortcutGrid';
 import { WelcomeCard } from './WelcomeCard';
 import { DashboardRunsSection } from '../action-lists/DashboardRunsSection';
+import { BackupAdviceBanner } from '../backup/BackupAdviceBanner';
 import { DashboardSalesSection } from '../progress/DashboardSalesSection';
 
 function DashboardContent({ counts, followUps, needsAction }: FollowUpOverview): ReactNode {
@@ -34,6 +35,7 @@ function DashboardContent({ counts, followUps, needsAction }: FollowUpOverview):
           <CustomerCountTiles counts={counts} />
           <DashboardSalesSection />
         </View>
+        <BackupAdviceBanner />
         <ShortcutGrid />
       </ScrollContent>
     );
@@ -52,6 +54,7 @@ function DashboardContent({ counts, followUps, needsAction }: FollowUpOverview):
         RowComponent={FollowUpRow}
         onSeeAll={() => navigation.navigate('Schedule')}
       />
+      <BackupAdviceBanner />
       <DashboardRunsSection />
       <CustomerPreviewSection
         title={t('dashboard.needsAction')}

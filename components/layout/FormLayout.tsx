@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { createContext, useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { useRequiredContext } from '@/contexts/useRequiredContext';
 import { useFormDraft } from '@/hooks/useFormDraft';
@@ -78,12 +77,7 @@ export function FormLayout<Values extends FieldValues, Output, Result>({
       footer={
         <>
           {footerContent}
-          <Button
-            label={t('common.save')}
-            isBusy={isSubmitting}
-            onPress={submitForm}
-            style={styles.saveButton}
-          />
+          <Button label={t('common.save')} isBusy={isSubmitting} onPress={submitForm} isFlexible />
         </>
       }
     >
@@ -114,7 +108,3 @@ export function FormLayout<Values extends FieldValues, Output, Result>({
     </ScreenLayout>
   );
 }
-
-const styles = StyleSheet.create({
-  saveButton: { flex: 1, minWidth: 96 },
-});

@@ -23,6 +23,8 @@ interface ButtonProps extends Omit<TouchableProps, 'children'> {
   icon?: IconName;
   /** Shows a spinner in place of the icon and ignores presses. */
   isBusy?: boolean;
+  /** Fills the free width of a row, such as a screen's footer. */
+  isFlexible?: boolean;
 }
 
 export function Button({
@@ -30,6 +32,7 @@ export function Button({
   variant = 'primary',
   icon,
   isBusy,
+  isFlexible,
   disabled,
   style,
   ...touchableProps
@@ -45,6 +48,7 @@ export function Button({
         styles.button,
         { backgroundColor: colors[background] },
         background === 'surface' && styles.raised,
+        isFlexible && styles.flexible,
         style,
       ]}
       {...touchableProps}
@@ -69,6 +73,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xs,
     borderRadius: RADIUS.card,
   },
+  flexible: { flex: 1, minWidth: 96 },
   raised: { boxShadow: CARD_SHADOW },
   label: { flexShrink: 1 },
 });

@@ -56,7 +56,9 @@ export function ListRow({
           {content}
         </Touchable>
       ) : (
-        <View style={contentStyle}>{content}</View>
+        <View style={contentStyle} {...accessibilityProps}>
+          {content}
+        </View>
       )}
       {Boolean(actions) && <View style={styles.actions}>{actions}</View>}
     </View>

@@ -32,7 +32,7 @@ export function MenuRow({
         {label}
       </AppText>
       {value !== undefined && (
-        <AppText variant="secondary" color="textSecondary" style={styles.value}>
+        <AppText variant="secondary" color="textSecondary" numberOfLines={2} style={styles.value}>
           {value}
         </AppText>
       )}

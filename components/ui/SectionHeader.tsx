@@ -30,6 +30,15 @@ export function SectionHeader({ title, count, color, action, trailing }: Section
   );
 }
 
+/** A remark below the card of a section. */
+export function SectionFooter({ text }: { text: string }): ReactNode {
+  return (
+    <AppText variant="caption" color="textSecondary" style={styles.footer}>
+      {text}
+    </AppText>
+  );
+}
+
 const styles = StyleSheet.create({
   header: {
     minHeight: MIN_TOUCH_SIZE,
@@ -39,4 +48,5 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
   },
   title: { flex: 1 },
+  footer: { paddingVertical: SPACING.sm },
 });

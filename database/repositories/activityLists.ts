@@ -1,17 +1,15 @@
 import { and, desc, eq, inArray, lte, ne, or, type SQL } from 'drizzle-orm';
 
+import type { SalesPeriod } from '@/domain/salesPeriod';
 import { normalizeSearchText } from '@/domain/searchText';
 import type { IsoDateTime } from '@/utils/isoDate';
 
-import { containsKey } from '../conditions';
+import { containsKey, isWithinDates } from '../conditions';
 import type { Executor } from '../Database';
 import { activities, customers, type Activity } from '../schema';
 import { matchCustomerName } from './customerLists';
 
-export interface ActivitySummary extends Pick<
-  Activity,
-  'id' | 'customerId' | 'type' | 'occurredAt' | 'content'
-> {
+export interface ActivitySummary extends Omit<Activity, 'searchKey'> {
   customerName: string;
 }
 
@@ -27,6 +25,7 @@ function listActivities(
       type: activities.type,
       occurredAt: activities.occurredAt,
       content: activities.content,
+      nextVisitDate: activities.nextVisitDate,
       customerName: customers.name,
     })
     .from(activities)
@@ -85,4 +84,17 @@ export async function findPreviousNote(
   );
   const [previousActivity] = await listActivities(executor, condition, 1);
   return previousActivity?.content ?? null;
+}
+
+/** Returns the activities from `startDate` through `endDate`, oldest first. */
+export async function listActivitiesInPeriod(
+  executor: Executor,
+  { startDate, endDate }: SalesPeriod,
+): Promise<ActivitySummary[]> {
+  const rows = await listActivities(
+    executor,
+    isWithinDates(activities.occurredAt, startDate, endDate),
+    Number.MAX_SAFE_INTEGER,
+  );
+  return rows.reverse();
 }

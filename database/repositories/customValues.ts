@@ -24,14 +24,20 @@ export function listCustomValues(executor: Executor, customerId?: string): Promi
     .orderBy(customFields.position);
 }
 
+export function buildCustomValueRows(
+  customerId: string,
+  values: CustomValueMap,
+): (typeof customValues.$inferInsert)[] {
+  return Object.entries(values).flatMap(([fieldId, value]) =>
+    value === null ? [] : [{ customerId, fieldId, value, searchKey: normalizeSearchText(value) }],
+  );
+}
+
 export async function replaceCustomValues(
   executor: Executor,
   customerId: string,
   values: CustomValueMap,
 ): Promise<void> {
-  const rows = Object.entries(values).flatMap(([fieldId, value]) =>
-    value === null ? [] : [{ customerId, fieldId, value, searchKey: normalizeSearchText(value) }],
-  );
   await executor.delete(customValues).where(eq(customValues.customerId, customerId));
-  await insertRows(executor, customValues, rows);
+  await insertRows(executor, customValues, buildCustomValueRows(customerId, values));
 }

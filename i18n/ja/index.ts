@@ -1,5 +1,6 @@
 import { actionLists } from './actionLists';
 import { activities } from './activities';
+import { backup } from './backup';
 import { common } from './common';
 import { customers } from './customers';
 import { customFields } from './customFields';
@@ -10,15 +11,19 @@ import { lock } from './lock';
 import { orders } from './orders';
 import { products } from './products';
 import { progress } from './progress';
+import { report } from './report';
 import { schedule } from './schedule';
+import { search } from './search';
 import { settings } from './settings';
 import { shell } from './shell';
 import { tasks } from './tasks';
+import { transfer } from './transfer';
 import { validation } from './validation';
 
 export const ja = {
   actionLists,
   activities,
+  backup,
   common,
   customers,
   customFields,
@@ -29,9 +34,12 @@ export const ja = {
   orders,
   products,
   progress,
+  report,
   schedule,
+  search,
   settings,
   shell,
   tasks,
+  transfer,
   validation,
 };
