@@ -1,6 +1,7 @@
 export const settings = {
   title: 'Settings',
   sales: 'Sales',
+  data: 'Your data',
   general: 'General',
   inactivityDays: 'Needs action after',
   inactivityDaysLabel: 'Days without activity',

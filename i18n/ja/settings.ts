@@ -4,6 +4,7 @@ import type { Translation } from '../types';
 export const settings: Translation<typeof source> = {
   title: '設定',
   sales: '営業',
+  data: 'データ',
   general: '一般',
   inactivityDays: '要対応までの日数',
   inactivityDaysLabel: '活動がない日数',
