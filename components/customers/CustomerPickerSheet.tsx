@@ -18,6 +18,7 @@ interface CustomerPickerSheetProps {
   /** The sheet stays open, so the caller decides between single and multiple selection. */
   onSelect(customer: CustomerSummary): void;
   onClose(): void;
+  title?: string;
   footer?: ReactNode;
 }
 
@@ -68,13 +69,14 @@ function CustomerChoices({
 }
 
 export function CustomerPickerSheet({
+  title,
   onClose,
   footer,
   ...choiceProps
 }: CustomerPickerSheetProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <Sheet title={t('customers.choose')} isFullHeight footer={footer} onClose={onClose}>
+    <Sheet title={title ?? t('customers.choose')} isFullHeight footer={footer} onClose={onClose}>
       <CustomerChoices {...choiceProps} />
     </Sheet>
   );

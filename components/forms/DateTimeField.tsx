@@ -18,6 +18,8 @@ interface DateTimeFieldProps<Values extends FieldValues, Output> extends FieldPr
   isClearable?: boolean;
   /** Uses `label` only as the accessible name. */
   isLabelHidden?: boolean;
+  /** Shown while the value is null. */
+  placeholder?: string;
   /** One-tap values, shown as chips above the box. */
   presets?: { value: string | null; label: string }[];
 }
@@ -30,6 +32,7 @@ export function DateTimeField<Values extends FieldValues, Output>({
   mode,
   isClearable,
   isLabelHidden,
+  placeholder,
   presets,
 }: DateTimeFieldProps<Values, Output>): ReactNode {
   const { t } = useTranslation();
@@ -58,7 +61,7 @@ export function DateTimeField<Values extends FieldValues, Output>({
       <PickerBox
         label={label}
         valueText={value === null ? null : formatValue(value)}
-        placeholder={t('common.notSet')}
+        placeholder={placeholder ?? t('common.notSet')}
         icon="calendar-outline"
         hasError={fieldState.invalid}
         onPress={() => setIsPickerOpen(true)}

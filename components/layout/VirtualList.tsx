@@ -1,6 +1,7 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useContext, useLayoutEffect, type ReactNode, type Ref } from 'react';
+import { useContext, useLayoutEffect, useRef, type ReactNode, type Ref } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
+import { View, type ViewProps } from 'react-native';
 
 import { SPACING } from '@/constants/tokens';
 
@@ -13,6 +14,20 @@ function LayoutErrorRecovery({ error, resetErrorBoundary }: FallbackProps): Reac
   return null;
 }
 
+/** A layout event can arrive after its cell is recycled or unmounted, and FlashList throws for the stale index. */
+function ListCell({ onLayout, ...viewProps }: ViewProps): ReactNode {
+  const onLayoutRef = useRef(onLayout);
+
+  useLayoutEffect(() => {
+    onLayoutRef.current = onLayout;
+    return () => {
+      onLayoutRef.current = undefined;
+    };
+  }, [onLayout]);
+
+  return <View {...viewProps} onLayout={(event) => onLayoutRef.current?.(event)} />;
+}
+
 /** FlashList with the app's padding, keyboard behaviour and workarounds. */
 export function VirtualList<Item>(
   props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> },
@@ -23,6 +38,7 @@ export function VirtualList<Item>(
       <FlashList
         // With anchoring enabled, re-sorting scrolls to the new index of the first visible row.
         maintainVisibleContentPosition={{ disabled: true }}
+        CellRendererComponent={ListCell}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         contentContainerStyle={{ paddingHorizontal: SPACING.gutter, paddingBottom }}
