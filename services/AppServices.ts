@@ -20,6 +20,7 @@ export interface AppServices extends FileServices, LockServices, ReminderService
   /** Returns the user's preferred ISO 639-1 language codes, most preferred first. */
   getLanguageCodes(): string[];
   copyText(text: string): Promise<void>;
+  readClipboardText(): Promise<string>;
   /** Opens the system share sheet with plain `text`. */
   shareText(text: string): Promise<void>;
   playHaptic(kind: HapticKind): void;

@@ -80,7 +80,15 @@ export function CustomerListScreen({ route }: { route: RouteProp<TabParamList, '
         }
         getRowKey={(customer) => customer.id}
         renderRow={(customer) => <CustomerListRow customer={customer} searchText={filter.searchText} />}
-        emptyState={{ icon: 'people-outline', message: t('customers.empty'), action: addAction }}
+        emptyState={{
+          icon: 'people-outline',
+          message: t('customers.empty'),
+          action: addAction,
+          secondaryAction: {
+            label: t('transfer.importList'),
+            onPress: () => navigation.navigate('Import', { kind: 'customers' }),
+          },
+        }}
         onClearFilters={isFiltered && counts?.total !== 0 ? () => setFilter(EMPTY_FILTER) : undefined}
       />
       {isSortSheetOpen && (

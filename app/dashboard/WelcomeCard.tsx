@@ -7,6 +7,7 @@ import { AppMark } from '@/components/ui/AppMark';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { TextButton } from '@/components/ui/TextButton';
 import { SPACING } from '@/constants/tokens';
 
 export function WelcomeCard(): ReactNode {
@@ -27,11 +28,24 @@ export function WelcomeCard(): ReactNode {
         label={t('dashboard.addFirstCustomer')}
         onPress={() => navigation.navigate('CustomerForm', {})}
       />
+      <View style={styles.links}>
+        <TextButton
+          variant="section"
+          label={t('transfer.importList')}
+          onPress={() => navigation.navigate('Import', { kind: 'customers' })}
+        />
+      </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.md, paddingTop: 20 },
+  links: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-around',
+    marginVertical: -SPACING.sm,
+  },
   text: { gap: SPACING.xs },
 });

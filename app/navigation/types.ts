@@ -6,6 +6,7 @@ import type { CustomerFilter } from '@/database/repositories/customerLists';
 
 import type { ActionListRoutes } from '../action-lists/routes';
 import type { ActivityRoutes } from '../activities/routes';
+import type { BackupRoutes } from '../backup/routes';
 import type { CustomerRoutes } from '../customers/routes';
 import type { DashboardRoutes } from '../dashboard/routes';
 import type { HandbookRoutes } from '../handbook/routes';
@@ -16,6 +17,7 @@ import type { ProductRoutes } from '../products/routes';
 import type { ProgressRoutes } from '../progress/routes';
 import type { SettingsRoutes } from '../settings/routes';
 import type { TaskRoutes } from '../tasks/routes';
+import type { TransferRoutes } from '../transfer/routes';
 
 export type TabParamList = {
   Home: undefined;
@@ -26,6 +28,7 @@ export type TabParamList = {
 
 export type StackParamList = { Tabs: NavigatorScreenParams<TabParamList> | undefined } & ActionListRoutes &
   ActivityRoutes &
+  BackupRoutes &
   CustomerRoutes &
   DashboardRoutes &
   HandbookRoutes &
@@ -35,7 +38,8 @@ export type StackParamList = { Tabs: NavigatorScreenParams<TabParamList> | undef
   ProductRoutes &
   ProgressRoutes &
   SettingsRoutes &
-  TaskRoutes;
+  TaskRoutes &
+  TransferRoutes;
 
 export type ScreenProps<Name extends keyof StackParamList> = NativeStackScreenProps<StackParamList, Name>;
 

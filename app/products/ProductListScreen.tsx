@@ -90,7 +90,15 @@ export function ProductListScreen({ navigation }: ScreenProps<'Products'>): Reac
         emptyState={
           isUnregistered
             ? { icon: 'checkmark-done-outline', tone: 'success', message: t('products.noneUnregistered') }
-            : { icon: 'cube-outline', message: t('products.empty'), action: addAction }
+            : {
+                icon: 'cube-outline',
+                message: t('products.empty'),
+                action: addAction,
+                secondaryAction: {
+                  label: t('transfer.importList'),
+                  onPress: () => navigation.navigate('Import', { kind: 'products' }),
+                },
+              }
         }
         onClearFilters={searchText === '' ? undefined : () => setSearchText('')}
       />

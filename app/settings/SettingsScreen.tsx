@@ -10,6 +10,7 @@ import { useCustomFieldsQuery } from '@/hooks/useCustomFieldQueries';
 
 import { InactivitySettingRow } from './InactivitySettingRow';
 import { LanguageSettingRow } from './LanguageSettingRow';
+import { DataSettingsSection } from '../backup/DataSettingsSection';
 import { LockSettingsSection } from '../lock/LockSettingsSection';
 import type { ScreenProps } from '../navigation/types';
 import { ClosingDaySettingRow } from '../progress/ClosingDaySettingRow';
@@ -39,6 +40,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
         <RowGroup>
           <LanguageSettingRow />
         </RowGroup>
+        <DataSettingsSection />
       </ScrollContent>
     </ScreenLayout>
   );

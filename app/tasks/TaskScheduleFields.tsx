@@ -60,6 +60,7 @@ export function TaskReminderField({ form }: TaskFieldProps): ReactNode {
     <DateTimeField
       control={control}
       name="reminderAt"
+      placeholder={presets ? t('tasks.presets.atDueTime') : undefined}
       label={t('tasks.fields.reminderAt')}
       hint={isReminderPast ? t('tasks.pastReminderHint') : undefined}
       mode="datetime"

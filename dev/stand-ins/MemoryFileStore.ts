@@ -43,6 +43,14 @@ export class MemoryFileStore implements FileStore {
     this.storedFiles.delete(filePath);
   }
 
+  async createTemporaryFile(fileName: string, bytes: Uint8Array<ArrayBuffer>): Promise<string> {
+    return this.addTemporaryFile(fileName, bytes);
+  }
+
+  async readTemporaryFile(temporaryUri: string): Promise<Uint8Array<ArrayBuffer>> {
+    return requireBytes(this.temporaryFiles, temporaryUri);
+  }
+
   async createTemporaryCopy(filePath: string, fileName: string): Promise<string> {
     return this.addTemporaryFile(fileName, requireBytes(this.storedFiles, filePath));
   }

@@ -44,6 +44,9 @@ export const browserFileStore: FileStore = {
     await browserFileStore.writeFile(filePath, new Uint8Array(buffer));
   },
   deleteFile: (filePath) => del(FILE_KEY_PREFIX + filePath),
+  createTemporaryFile: async (fileName, bytes) => registerTemporaryFile(new File([bytes], fileName)),
+  readTemporaryFile: async (temporaryUri) =>
+    new Uint8Array(await getTemporaryFile(temporaryUri).arrayBuffer()),
   async createTemporaryCopy(filePath, fileName) {
     const file = await readStoredFile(filePath, fileName);
     if (file === null) throw new Error(`No stored file has the filePath ${filePath}`);
@@ -54,7 +57,8 @@ export const browserFileStore: FileStore = {
     temporaryFiles.delete(temporaryUri);
   },
   async clearTemporaryFiles() {
-    for (const temporaryUri of temporaryFiles.keys())
+    for (const temporaryUri of temporaryFiles.keys()) {
       await browserFileStore.deleteTemporaryFile(temporaryUri);
+    }
   },
 };

@@ -1,7 +1,7 @@
 import { openDatabase } from '@/database/Database';
 import type { AppServices } from '@/services/AppServices';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { setStringAsync } from 'expo-clipboard';
+import { getStringAsync, setStringAsync } from 'expo-clipboard';
 import { clear as clearIndexedDb } from 'idb-keyval';
 
 import { BrowserDatePicker } from './BrowserDatePicker';
@@ -48,6 +48,7 @@ export function createPreviewServices({ resetDataSet, languageCode }: PreviewOpt
     datePicker: { presentation: 'inline', Component: BrowserDatePicker },
     generateId: () => crypto.randomUUID(),
     getLanguageCodes: () => [languageCode],
+    readClipboardText: () => getStringAsync(),
     async copyText(text) {
       await setStringAsync(text);
       reportStandInAction(`Copied ${text}`);

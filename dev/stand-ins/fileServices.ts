@@ -55,6 +55,11 @@ export function createPreviewFileServices(): FileServices {
     },
     shrinkPhoto,
     shareTemporaryFile: downloadTemporaryFile,
+    async saveToPickedDirectory(fileName, _mimeType, bytes) {
+      await downloadTemporaryFile(await browserFileStore.createTemporaryFile(fileName, bytes));
+      reportStandInAction(`Saved ${fileName} to the picked directory`);
+      return true;
+    },
     PdfView: BrowserPdfView,
     async openFileExternally(_uri, mimeType) {
       reportStandInAction(`Opened the ${mimeType} file in another app`);

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { setStringAsync } from 'expo-clipboard';
+import { getStringAsync, setStringAsync } from 'expo-clipboard';
 import { randomUUID } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
@@ -25,6 +25,7 @@ export function createDeviceServices(): AppServices {
     datePicker: deviceDatePicker,
     generateId: randomUUID,
     getLanguageCodes: () => getLocales().flatMap((locale) => locale.languageCode ?? []),
+    readClipboardText: () => getStringAsync(),
     async copyText(text) {
       await setStringAsync(text);
     },

@@ -6,6 +6,7 @@ import { Linking, Platform } from 'react-native';
 import { deviceFilePicker } from './filePicker';
 import { deviceFileStore } from './fileStore';
 import { IosPdfView } from './IosPdfView';
+import { saveToPickedDirectory } from './saveToPickedDirectory';
 import { shrinkDevicePhoto } from './shrinkPhoto';
 import type { FileServices } from '../files/FileServices';
 
@@ -41,6 +42,7 @@ export function createDeviceFileServices(): FileServices {
     filePicker: deviceFilePicker,
     shrinkPhoto: shrinkDevicePhoto,
     shareTemporaryFile,
+    saveToPickedDirectory,
     // Android's WebView cannot render a PDF.
     PdfView: Platform.OS === 'ios' ? IosPdfView : null,
     openFileExternally,

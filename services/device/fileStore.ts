@@ -34,6 +34,10 @@ function getStoredFile(filePath: string): File {
   return getChildFile(getStoreDirectory(), filePath);
 }
 
+function getOutgoingFile(fileName: string): File {
+  return getChildFile(ensureDirectory(Paths.cache, OUTGOING_DIRECTORY_NAME), fileName);
+}
+
 function deleteIfPresent(entry: File | Directory): void {
   if (entry.exists) entry.delete();
 }
@@ -54,8 +58,15 @@ export const deviceFileStore: FileStore = {
   },
   storeTemporaryFile: async (temporaryUri, filePath) => new File(temporaryUri).copy(getStoredFile(filePath)),
   deleteFile: async (filePath) => deleteIfPresent(getStoredFile(filePath)),
+  async createTemporaryFile(fileName, bytes) {
+    const file = getOutgoingFile(fileName);
+    file.create({ overwrite: true });
+    await file.write(bytes);
+    return file.uri;
+  },
+  readTemporaryFile: (temporaryUri) => new File(temporaryUri).bytes(),
   async createTemporaryCopy(filePath, fileName) {
-    const copy = getChildFile(ensureDirectory(Paths.cache, OUTGOING_DIRECTORY_NAME), fileName);
+    const copy = getOutgoingFile(fileName);
     await getStoredFile(filePath).copy(copy, { overwrite: true });
     return copy.uri;
   },

@@ -17,6 +17,8 @@ export interface FileServices {
   shrinkPhoto(uri: string): Promise<Pick<PickedFile, 'uri' | 'byteCount'>>;
   /** Opens the system share sheet, and may delete the file afterwards. A cancellation also resolves. */
   shareTemporaryFile(temporaryUri: string, mimeType: string): Promise<void>;
+  /** Writes a new file in a directory that the user picks. Returns false if the user cancels. */
+  saveToPickedDirectory(fileName: string, mimeType: string, bytes: Uint8Array<ArrayBuffer>): Promise<boolean>;
   /** Null where the platform cannot render a PDF inside the app. */
   PdfView: ComponentType<FileViewProps> | null;
   /** Returns false if no other app opened the file. */

@@ -11,6 +11,9 @@ export interface FileStore {
   storeTemporaryFile(temporaryUri: string, filePath: string): Promise<void>;
   /** A missing file is not an error. */
   deleteFile(filePath: string): Promise<void>;
+  /** Returns the new file's URI. */
+  createTemporaryFile(fileName: string, bytes: Uint8Array<ArrayBuffer>): Promise<string>;
+  readTemporaryFile(temporaryUri: string): Promise<Uint8Array<ArrayBuffer>>;
   /** Returns the URI of a copy named `fileName`. */
   createTemporaryCopy(filePath: string, fileName: string): Promise<string>;
   /** A missing file is not an error. */

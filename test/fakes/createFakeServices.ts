@@ -27,6 +27,7 @@ export function createFakeServices(connection: SqlConnection, languageCode: stri
     datePicker: { presentation: Platform.OS === 'android' ? 'dialog' : 'inline', Component: FakeDatePicker },
     generateId: randomUUID,
     getLanguageCodes: () => [languageCode],
+    readClipboardText: jest.fn(async () => ''),
     copyText: jest.fn(async () => {}),
     shareText: jest.fn(async () => {}),
     playHaptic: jest.fn(),

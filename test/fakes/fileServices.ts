@@ -30,6 +30,7 @@ export function createFakeFileServices(): FakeFileServices {
       byteCount: SHRUNK_PHOTO_BYTES.length,
     })),
     shareTemporaryFile: jest.fn(async () => {}),
+    saveToPickedDirectory: jest.fn(async () => true),
     PdfView: Platform.OS === 'ios' ? FakePdfView : null,
     openFileExternally: jest.fn(async () => Platform.OS === 'android'),
     openAppSettings: jest.fn(async () => {}),

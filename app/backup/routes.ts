@@ -1,0 +1,5 @@
+export type BackupRoutes = {
+  Backup: undefined;
+};
+
+export const BACKUP_SCREENS = {};
