@@ -51,6 +51,14 @@ export function useCustomerQuery(customerId: string | null): QueryState<Customer
   );
 }
 
+/** Returns true only once the lookup of this `customerId`, not of a previous one, has found nothing. */
+export function useIsCustomerDeleted(customerId: string | null): boolean {
+  const missingId = useDatabaseQuery(['missingCustomerId', customerId], async (executor) =>
+    customerId !== null && (await findCustomer(executor, customerId)) === null ? customerId : null,
+  ).data;
+  return customerId !== null && missingId === customerId;
+}
+
 export function useCustomerOverviewQuery(customerId: string): QueryState<CustomerOverview | null> {
   const period = useCurrentPeriod();
   return useDatabaseQuery(['customerOverview', customerId, period], (executor) =>

@@ -1,9 +1,9 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { CustomerSummary } from '@/database/repositories/customerLists';
-import { useCustomerQuery } from '@/hooks/useCustomerQueries';
+import { useCustomerQuery, useIsCustomerDeleted } from '@/hooks/useCustomerQueries';
 
 import { CustomerPickerSheet } from './CustomerPickerSheet';
 import { CustomerAvatar } from './CustomerStatus';
@@ -38,6 +38,13 @@ export function CustomerField<Values extends FieldValues, Output>({
   const { field, fieldState } = useController({ control, name });
   const customer = useCustomerQuery(field.value).data;
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+
+  // A restored draft can refer to a customer that has been deleted since.
+  const isDeleted = useIsCustomerDeleted(field.value);
+  const { onChange } = field;
+  useEffect(() => {
+    if (isDeleted) onChange(null);
+  }, [isDeleted, onChange]);
 
   function selectCustomer(selectedCustomer: CustomerSummary): void {
     setIsPickerOpen(false);

@@ -46,5 +46,13 @@ export function StatisticRow({ children }: PropsWithChildren): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: SPACING.sm },
-  tile: { flexGrow: 1, minWidth: '22%', borderRadius: RADIUS.card, padding: 10, boxShadow: CARD_SHADOW },
+  tile: {
+    flexGrow: 1,
+    minWidth: '22%',
+    borderRadius: RADIUS.card,
+    paddingVertical: 10,
+    paddingLeft: 10,
+    paddingRight: 2,
+    boxShadow: CARD_SHADOW,
+  },
 });

@@ -13,8 +13,9 @@ import {
 import { cleanCell, getDataRows, getHeaders, type TableRow } from './importTable';
 import { collectRowError, RowError } from './RowError';
 
-// A totals row below a list, or the code fence around a table copied from a chat.
-const NON_DATA_CELL_PATTERN = /^((合計|総計|小計|total)[\s:：\d件社]*|```\w*)$/i;
+// The label of a totals row, or the code fence around a table copied from a chat.
+const FOOTER_LABEL_PATTERN = /^((合計|総計|小計|total)[\s:：\d件社]*|```\w*)$/i;
+const FOOTER_VALUE_PATTERN = /^[\s\d,.¥円件社]*$/;
 
 export interface MappedCell {
   /** The column's header, or its number when it has none. */
@@ -79,12 +80,17 @@ function groupColumnsByTarget(
   );
 }
 
+function isFooterRow(cells: string[]): boolean {
+  const [label = '', ...values] = cells.filter(Boolean);
+  return FOOTER_LABEL_PATTERN.test(label.trim()) && values.every((value) => FOOTER_VALUE_PATTERN.test(value));
+}
+
 function assertDataRow({ cells }: TableRow, headers: string[], t: TFunction): void {
   if (cells.slice(headers.length).some((cell) => cleanCell(cell) !== '')) {
     throw new RowError(t('transfer.issues.extraCells'));
   }
   const isRepeatedHeader = headers.every((header, columnIndex) => header === cleanCell(cells[columnIndex]));
-  if (isRepeatedHeader || NON_DATA_CELL_PATTERN.test(cleanCell(cells.find(Boolean)))) {
+  if (isRepeatedHeader || isFooterRow(cells)) {
     throw new RowError(t('transfer.issues.notData'));
   }
 }

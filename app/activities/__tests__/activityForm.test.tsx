@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { findCustomer } from '@/database/repositories/customers';
+import { deleteCustomer, findCustomer } from '@/database/repositories/customers';
 import { saveTestActivity, saveTestCustomer } from '@/test/builders/customers';
 import { enterText, pressButton, pressControl } from '@/test/screenActions';
 import { createTestApp } from '@/test/testApp';
-import { toInstant } from '@/test/testDatabase';
+import { runWrite, toInstant } from '@/test/testDatabase';
 
 let app;
 let customerId;
@@ -46,6 +46,24 @@ test('requires a customer', async () => {
   await pressButton('Activities');
   await pressButton('Log activity');
 
+  await pressButton('Save');
+
+  expect(screen.getByRole('alert')).toHaveTextContent('Choose a customer.');
+});
+
+test('a restored draft whose customer was deleted asks for a customer', async () => {
+  await launchWithCustomer();
+  await pressButton('Activities');
+  await pressButton('Log activity');
+  await pressButton('Choose a customer');
+  await pressControl('checkbox', /田中青果/);
+  await saveTestActivity(app.database, await saveTestCustomer(app.database, { name: '森商店' }));
+  await runWrite(app.database, deleteCustomer, customerId);
+  await app.launch();
+  await pressButton('Activities');
+  await pressButton('Log activity');
+
+  await pressButton('Restore draft');
   await pressButton('Save');
 
   expect(screen.getByRole('alert')).toHaveTextContent('Choose a customer.');
