@@ -1,4 +1,4 @@
-const { CodeGenerator, withAppDelegate } = require('expo/config-plugins');
+const withLaunchCode = require('./withLaunchCode');
 
 const EXCLUSION_SOURCE = `    do {
       var documentDirectory = try FileManager.default.url(
@@ -15,16 +15,5 @@ const EXCLUSION_SOURCE = `    do {
  * expo-file-system has no API for this, so the app delegate sets it at every launch.
  */
 module.exports = function withBackupExclusion(config) {
-  return withAppDelegate(config, (modConfig) => {
-    // mergeContents throws if the anchor is missing, so a changed template fails the build.
-    modConfig.modResults.contents = CodeGenerator.mergeContents({
-      src: modConfig.modResults.contents,
-      newSrc: EXCLUSION_SOURCE,
-      tag: 'backup-exclusion',
-      anchor: /let delegate = ReactNativeDelegate\(\)/,
-      offset: 0,
-      comment: '//',
-    }).contents;
-    return modConfig;
-  });
+  return withLaunchCode(config, { tag: 'backup-exclusion', source: EXCLUSION_SOURCE });
 };

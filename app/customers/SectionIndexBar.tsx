@@ -44,7 +44,7 @@ export function SectionIndexBar({ filter, onJump }: SectionIndexBarProps): React
   return (
     <View
       accessible
-      role="slider"
+      accessibilityRole="adjustable"
       aria-label={t('customers.jumpIndex')}
       aria-valuetext={currentSection}
       accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}

@@ -33,9 +33,12 @@ export function StackNavigator(): ReactNode {
   const colors = useThemeColors();
   const screenOptions: NativeStackNavigationOptions = {
     title: '',
+    // On iOS 26 the back gesture covers the whole screen by default, and competes with swiping a task.
+    fullScreenGestureEnabled: false,
     headerBackTitle: t('common.back'),
     headerBackButtonDisplayMode: 'minimal',
     // The history menu pops several screens natively, which bypasses a form's leave confirmation.
+    // A constant value also stops usePreventRemove from updating a closing header, which crashes Android.
     headerBackButtonMenuEnabled: false,
     headerShadowVisible: false,
     headerStyle: { backgroundColor: colors.background },

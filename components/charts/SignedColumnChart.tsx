@@ -74,7 +74,7 @@ export function SignedColumnChart({
   return (
     <View
       accessible
-      role="slider"
+      accessibilityRole="adjustable"
       aria-label={label}
       aria-valuetext={columns[selectedIndex]?.description}
       accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}

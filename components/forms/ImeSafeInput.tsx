@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { StyleSheet, TextInput, useWindowDimensions, type TextInputProps } from 'react-native';
 
 import { MAX_FONT_SCALE, TYPOGRAPHY } from '@/constants/tokens';
 import { useThemeColors } from '@/hooks/useThemeColors';
@@ -18,19 +18,39 @@ export interface ImeSafeInputProps extends Omit<TextInputProps, 'defaultValue' |
  * view breaks Japanese composition on iOS, so the view is remounted only when `value` changes to text that
  * the user did not type.
  */
-export function ImeSafeInput({ value, onChangeText, style, ...inputProps }: ImeSafeInputProps): ReactNode {
+export function ImeSafeInput({
+  value,
+  onChangeText,
+  onFocus,
+  onBlur,
+  autoFocus,
+  style,
+  ...inputProps
+}: ImeSafeInputProps): ReactNode {
   const { t } = useTranslation();
   const colors = useThemeColors();
-  const [nativeView, setNativeView] = useState({ revision: 0, initialText: value });
+  // The native view reverts to `defaultValue` when its text attributes change, as on a switch to dark mode.
+  const textAttributes = `${colors.text}:${useWindowDimensions().fontScale}`;
+  const [nativeView, setNativeView] = useState({
+    revision: 0,
+    initialText: value,
+    textAttributes,
+    autoFocus,
+  });
   const [nativeText, setNativeText] = useState(value);
   const [previousValue, setPreviousValue] = useState(value);
+  const [isFocused, setIsFocused] = useState(false);
 
-  if (value !== previousValue) {
-    setPreviousValue(value);
-    if (value !== nativeText) {
-      setNativeText(value);
-      setNativeView({ revision: nativeView.revision + 1, initialText: value });
-    }
+  const isValueReplaced = value !== previousValue && value !== nativeText;
+  if (value !== previousValue) setPreviousValue(value);
+  if (isValueReplaced || textAttributes !== nativeView.textAttributes) {
+    setNativeText(value);
+    setNativeView({
+      revision: nativeView.revision + 1,
+      initialText: value,
+      textAttributes,
+      autoFocus: isFocused,
+    });
   }
 
   // With these props, iOS adds a Done bar above a keyboard that has no return key.
@@ -45,6 +65,15 @@ export function ImeSafeInput({ value, onChangeText, style, ...inputProps }: ImeS
       onChangeText={(text) => {
         setNativeText(text);
         onChangeText(text);
+      }}
+      autoFocus={nativeView.autoFocus}
+      onFocus={(event) => {
+        setIsFocused(true);
+        onFocus?.(event);
+      }}
+      onBlur={(event) => {
+        setIsFocused(false);
+        onBlur?.(event);
       }}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       placeholderTextColor={colors.textSecondary}

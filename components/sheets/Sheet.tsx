@@ -46,7 +46,13 @@ function SheetPanel({ title, onClose, isFullHeight, footer, children }: SheetPro
   }, []);
 
   return (
-    <View role="dialog" aria-label={title} onAccessibilityEscape={onClose} style={StyleSheet.absoluteFill}>
+    <View
+      role="dialog"
+      collapsable={false}
+      aria-label={title}
+      onAccessibilityEscape={onClose}
+      style={StyleSheet.absoluteFill}
+    >
       <Animated.View entering={BACKDROP_ANIMATION} style={StyleSheet.absoluteFill}>
         <Pressable
           aria-hidden

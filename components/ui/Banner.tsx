@@ -30,7 +30,8 @@ export function Banner({ tone, icon, message, actions = [] }: BannerProps): Reac
       {actions.length > 0 && (
         <View style={styles.actions}>
           {actions.map((action) => (
-            <TextButton key={action.label} color={foreground} {...action} />
+            // In a toast, the swipe handler would otherwise cancel a tap that moves by 2 pt.
+            <TextButton key={action.label} cancelable={false} color={foreground} {...action} />
           ))}
         </View>
       )}

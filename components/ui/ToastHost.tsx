@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 
@@ -39,12 +40,14 @@ const TOAST_RENDERERS: Record<ToastType, (params: ToastParams) => ReactNode> = {
 
 export function ToastHost(): ReactNode {
   const insets = useSafeAreaInsets();
+  // The library avoids the keyboard only on iOS.
+  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
   return (
     <Toast
       config={TOAST_RENDERERS}
       position="bottom"
-      bottomOffset={insets.bottom + BOTTOM_OFFSET}
-      keyboardOffset={BOTTOM_OFFSET}
+      bottomOffset={Math.max(insets.bottom, keyboardHeight) + BOTTOM_OFFSET}
+      avoidKeyboard={false}
     />
   );
 }

@@ -89,6 +89,12 @@ describe('iOS', () => {
     );
   });
 
+  test('dismisses an open share sheet when the app enters the background', () => {
+    expect(readOutput('ios/Meguri/AppDelegate.swift')).toMatch(
+      /didEnterBackgroundNotification[^]*UIActivityViewController[^}]*dismiss/,
+    );
+  });
+
   test('has no push entitlement', () => {
     expect(readOutput('ios/Meguri/Meguri.entitlements')).not.toContain('aps-environment');
   });

@@ -44,14 +44,14 @@ function AndroidDatePicker({ mode, value, onChange, onDismiss }: DatePickerProps
 
   useEffect(() => {
     openDateDialog();
-    // A native dialog left open in the background would stay above the lock screen.
+    // A native dialog left open in the background would stay above the lock screen. It is dismissed on resume,
+    // because Android rejects fragment transactions once the activity has saved its state.
     const subscription = AppState.addEventListener('change', (state) => {
-      if (state === 'background') dismissPicker();
+      if (state === 'active') dismissPicker();
     });
     return () => {
       subscription.remove();
-      DateTimePickerAndroid.dismiss('date');
-      DateTimePickerAndroid.dismiss('time');
+      Promise.allSettled([DateTimePickerAndroid.dismiss('date'), DateTimePickerAndroid.dismiss('time')]);
     };
   }, []);
 

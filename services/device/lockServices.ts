@@ -48,12 +48,16 @@ const biometrics: Biometrics = {
     ),
 };
 
-function setAppSwitcherProtection(isEnabled: boolean): Promise<void> {
+async function setAppSwitcherProtection(isEnabled: boolean): Promise<void> {
+  if (Platform.OS === 'ios') {
+    return isEnabled
+      ? enableAppSwitcherProtectionAsync(MAX_BLUR_INTENSITY)
+      : disableAppSwitcherProtectionAsync();
+  }
   // Android hides the app switcher's image only through FLAG_SECURE, which also blocks screenshots.
-  if (Platform.OS === 'android') return isEnabled ? preventScreenCaptureAsync() : allowScreenCaptureAsync();
-  return isEnabled
-    ? enableAppSwitcherProtectionAsync(MAX_BLUR_INTENSITY)
-    : disableAppSwitcherProtectionAsync();
+  // A recreated activity loses the flag, and the library skips setting it again until it has been cleared.
+  await allowScreenCaptureAsync();
+  if (isEnabled) await preventScreenCaptureAsync();
 }
 
 export function createDeviceLockServices(): LockServices {

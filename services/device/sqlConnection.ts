@@ -5,7 +5,8 @@ import type { SqlConnection, SqlValue } from '@/database/SqlConnection';
 const DATABASE_NAME = 'meguri.db';
 
 export async function openDeviceSqlConnection(): Promise<SqlConnection> {
-  const database = await openDatabaseAsync(DATABASE_NAME);
+  // Startup can run twice in one process. Android closes a shared connection when its first handle is collected.
+  const database = await openDatabaseAsync(DATABASE_NAME, { useNewConnection: true });
   return {
     executeScript: (sql) => database.execAsync(sql),
     async executeQuery(sql, parameters) {

@@ -59,7 +59,7 @@ test("a tap on the chart shows that day's amount", () => {
 });
 
 test('a screen reader steps through the days of the chart', () => {
-  const chart = screen.getByRole('slider', { name: 'Daily sales' });
+  const chart = screen.getByRole('adjustable', { name: 'Daily sales' });
 
   fireEvent(chart, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
 

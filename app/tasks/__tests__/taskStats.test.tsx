@@ -29,7 +29,7 @@ test('shows the counts', () => {
 });
 
 test("the chart starts on today's completions", () => {
-  expect(screen.getByRole('slider', { name: 'Daily completions' })).toHaveAccessibilityValue({
+  expect(screen.getByRole('adjustable', { name: 'Daily completions' })).toHaveAccessibilityValue({
     text: 'Wed, Apr 14 · 1 task',
   });
 });

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { enterText, openTab, pressButton } from '@/test/screenActions';
 import { createTestApp } from '@/test/testApp';
@@ -21,4 +22,18 @@ test('a value set by the app replaces the typed text', async () => {
   await pressButton('Clear search');
 
   expect(screen.getByLabelText(SEARCH_LABEL)).toHaveDisplayValue('');
+});
+
+test('a focused input keeps the focus when its value is replaced', async () => {
+  fireEvent(screen.getByLabelText(SEARCH_LABEL), 'focus');
+
+  await pressButton('Clear search');
+
+  expect(screen.getByLabelText(SEARCH_LABEL)).toHaveProp('autoFocus', true);
+});
+
+test('typed text becomes the default value when the font scale changes', () => {
+  act(() => Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1.3 } }));
+
+  expect(screen.getByLabelText(SEARCH_LABEL)).toHaveProp('defaultValue', 'たな');
 });

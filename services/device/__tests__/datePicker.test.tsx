@@ -55,10 +55,10 @@ if (Platform.OS === 'ios') {
     expect(onChange.mock.calls).toEqual([[PICKED_DATE_TIME]]);
   });
 
-  test('is dismissed when the app enters the background', () => {
+  test('is dismissed when the app resumes', () => {
     const { onDismiss } = renderPicker('date');
 
-    AppState.addEventListener.mock.lastCall[1]('background');
+    AppState.addEventListener.mock.lastCall[1]('active');
 
     expect(onDismiss).toHaveBeenCalled();
   });

@@ -27,6 +27,8 @@ const LABELS = { promptMessage: '本人確認', cancelLabel: 'パスコードを
 
 const { secureStore, biometrics, hashText, setAppSwitcherProtection } = createDeviceLockServices();
 
+afterEach(() => jest.clearAllMocks());
+
 test('stores entries that a backup cannot move to another device', async () => {
   await secureStore.setItem('lock', '{}');
 
@@ -99,4 +101,14 @@ test.each([
   await setAppSwitcherProtection(isEnabled);
 
   expect(Platform.select(expectedFunctions)).toHaveBeenCalledTimes(1);
+});
+
+test('on Android, clears the screen capture flag before setting it', async () => {
+  const platform = jest.replaceProperty(Platform, 'OS', 'android');
+
+  await setAppSwitcherProtection(true);
+  platform.restore();
+
+  const [allowOrder] = ScreenCapture.allowScreenCaptureAsync.mock.invocationCallOrder;
+  expect(allowOrder).toBeLessThan(ScreenCapture.preventScreenCaptureAsync.mock.invocationCallOrder[0]);
 });

@@ -28,3 +28,9 @@ test('keeps the original error when finalizeAsync also rejects', async () => {
 
   await expect(connection.executeQuery('INSERT', [])).rejects.toThrow('database or disk is full');
 });
+
+test('does not share the native connection of an earlier startup', async () => {
+  await openConnectionWithStatement({});
+
+  expect(openDatabaseAsync).toHaveBeenLastCalledWith('meguri.db', { useNewConnection: true });
+});
