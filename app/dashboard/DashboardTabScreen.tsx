@@ -80,12 +80,20 @@ export function DashboardTabScreen(): ReactNode {
       title={formatDate(today)}
       subtitle={formatPattern(today, 'EEEE')}
       headerActions={
-        <IconButton
-          variant="surface"
-          icon="settings-outline"
-          label={t('settings.title')}
-          onPress={() => navigation.navigate('Settings')}
-        />
+        <>
+          <IconButton
+            variant="surface"
+            icon="search-outline"
+            label={t('search.title')}
+            onPress={() => navigation.navigate('GlobalSearch')}
+          />
+          <IconButton
+            variant="surface"
+            icon="settings-outline"
+            label={t('settings.title')}
+            onPress={() => navigation.navigate('Settings')}
+          />
+        </>
       }
     >
       <RecordBoundary query={query}>{(overview) => <DashboardContent {...overview} />}</RecordBoundary>

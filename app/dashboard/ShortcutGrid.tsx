@@ -17,6 +17,7 @@ const SHORTCUTS = [
   { route: 'SalesProgress', icon: 'trending-up-outline', labelKey: 'progress' },
   { route: 'ActivitySearch', icon: 'time-outline', labelKey: 'activities' },
   { route: 'ActionLists', icon: 'list-outline', labelKey: 'actionLists' },
+  { route: 'DailyReport', icon: 'document-text-outline', labelKey: 'report' },
   { route: 'Handbook', icon: 'folder-open-outline', labelKey: 'handbook' },
   { route: 'Knowledge', icon: 'bulb-outline', labelKey: 'knowledge' },
   { route: 'Products', icon: 'cube-outline', labelKey: 'products' },

@@ -27,18 +27,25 @@ interface ActivityRowProps {
   activity: ActivitySummary;
   /** Uses the customer's name as the title, in a list that covers several customers. */
   showsCustomer?: boolean;
+  /** Removes the line limit of the content. */
+  showsFullContent?: boolean;
+  /** For a list that covers one day. */
+  isDateHidden?: boolean;
   searchText?: string;
 }
 
 export const ActivityRow = memo(function ActivityRow({
   activity,
   showsCustomer,
+  showsFullContent,
+  isDateHidden,
   searchText = '',
 }: ActivityRowProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatDateTime } = useDateFormatter();
+  const { formatDateTime, formatTime } = useDateFormatter();
   const typeLabel = t(`activities.types.${activity.type}`);
+  const timeText = isDateHidden ? formatTime(activity.occurredAt) : formatDateTime(activity.occurredAt);
 
   return (
     <Touchable
@@ -56,11 +63,11 @@ export const ActivityRow = memo(function ActivityRow({
             )}
           </AppText>
           <AppText variant="caption" color="textSecondary">
-            {joinDetails([showsCustomer && typeLabel, formatDateTime(activity.occurredAt)])}
+            {joinDetails([showsCustomer && typeLabel, timeText])}
           </AppText>
         </View>
         {activity.content !== '' && (
-          <AppText numberOfLines={3}>
+          <AppText numberOfLines={showsFullContent ? undefined : 3}>
             <HighlightedText text={activity.content} searchText={searchText} isExcerpt />
           </AppText>
         )}

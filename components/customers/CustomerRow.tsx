@@ -7,7 +7,10 @@ import { CustomerAvatar } from './CustomerStatus';
 import { HighlightedText } from '../ui/HighlightedText';
 import { ListRow } from '../ui/ListRow';
 
-interface CustomerRowProps extends Pick<ComponentProps<typeof ListRow>, 'subtitle' | 'trailing' | 'actions'> {
+interface CustomerRowProps extends Pick<
+  ComponentProps<typeof ListRow>,
+  'leading' | 'subtitle' | 'trailing' | 'actions'
+> {
   customer: Pick<Customer, 'id' | 'name' | 'status'>;
   searchText?: string;
 }

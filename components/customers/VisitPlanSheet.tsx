@@ -2,11 +2,9 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useToday } from '@/contexts/TodayContext';
-import { patchCustomer } from '@/database/repositories/customers';
 import type { Customer } from '@/database/schema';
-import { useDatabaseMutation } from '@/hooks/useDatabaseMutation';
 import { useDateFormatter } from '@/hooks/useLocale';
-import { useToast } from '@/hooks/useToast';
+import { useSaveVisitPlan } from '@/hooks/useSaveVisitPlan';
 import { useVisitDatePresets } from '@/hooks/useVisitDatePresets';
 import type { IsoDate } from '@/utils/isoDate';
 
@@ -27,7 +25,7 @@ export function VisitPlanSheet({ customer, baseDate, onClose }: VisitPlanSheetPr
   const { t } = useTranslation();
   const today = useToday();
   const { formatDateWithWeekday } = useDateFormatter();
-  const { showSuccess } = useToast();
+  const saveVisitPlan = useSaveVisitPlan();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const presets = [
     { value: today, label: t('common.today') },
@@ -35,16 +33,8 @@ export function VisitPlanSheet({ customer, baseDate, onClose }: VisitPlanSheetPr
   ];
   const title = t('customers.fields.nextVisitDate');
 
-  const planMutation = useDatabaseMutation(patchCustomer, (_result, { nextVisitDate }) =>
-    showSuccess(
-      nextVisitDate
-        ? t('customers.plan.updated', { date: formatDateWithWeekday(nextVisitDate) })
-        : t('customers.plan.cleared'),
-    ),
-  );
-
   function savePlan(nextVisitDate: IsoDate | null): void {
-    planMutation.mutate({ id: customer.id, nextVisitDate });
+    saveVisitPlan(customer.id, nextVisitDate);
     onClose();
   }
 

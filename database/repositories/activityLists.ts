@@ -1,4 +1,4 @@
-import { and, desc, eq, inArray, lte, ne, or, type SQL } from 'drizzle-orm';
+import { and, desc, eq, lte, ne, or, type SQL } from 'drizzle-orm';
 
 import type { SalesPeriod } from '@/domain/salesPeriod';
 import { normalizeSearchText } from '@/domain/searchText';
@@ -7,7 +7,7 @@ import type { IsoDateTime } from '@/utils/isoDate';
 import { containsKey, isWithinDates } from '../conditions';
 import type { Executor } from '../Database';
 import { activities, customers, type Activity } from '../schema';
-import { matchCustomerName } from './customerLists';
+import { matchLinkedCustomerName } from './customerSearch';
 
 export interface ActivitySummary extends Omit<Activity, 'searchKey'> {
   customerName: string;
@@ -53,13 +53,9 @@ export function searchActivities(
   const searchKey = normalizeSearchText(searchText);
   if (searchKey === '') return listActivities(executor, undefined, limit);
 
-  const matchingCustomerIds = executor
-    .select({ id: customers.id })
-    .from(customers)
-    .where(matchCustomerName(searchKey));
   const condition = or(
     containsKey(activities.searchKey, searchKey),
-    inArray(activities.customerId, matchingCustomerIds),
+    matchLinkedCustomerName(executor, activities.customerId, searchKey),
   );
   return listActivities(executor, condition, limit);
 }

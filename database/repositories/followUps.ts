@@ -49,6 +49,20 @@ export function listCustomersNeedingAction(
     .limit(limit);
 }
 
+/** Earliest planned date first, then in kana order. */
+export function listPlannedCustomers(
+  executor: Executor,
+  planCondition: SQL,
+  limit: number,
+): Promise<CustomerSummary[]> {
+  return executor
+    .select(CUSTOMER_SUMMARY_COLUMNS)
+    .from(customers)
+    .where(planCondition)
+    .orderBy(customers.nextVisitDate, customers.sortKey)
+    .limit(limit);
+}
+
 /** Returns the dashboard's customer counts and the first rows of its two lists. */
 export async function getFollowUpOverview(
   executor: Executor,
@@ -60,12 +74,7 @@ export async function getFollowUpOverview(
     counts: await countCustomersByStatus(executor),
     followUps: {
       totalCount: await executor.$count(customers, isDue),
-      customers: await executor
-        .select(CUSTOMER_SUMMARY_COLUMNS)
-        .from(customers)
-        .where(isDue)
-        .orderBy(customers.nextVisitDate, customers.sortKey)
-        .limit(FOLLOW_UP_PREVIEW_COUNT),
+      customers: await listPlannedCustomers(executor, isDue, FOLLOW_UP_PREVIEW_COUNT),
     },
     needsAction: {
       totalCount: await executor.$count(customers, matchInactiveCustomers(today, inactivityDays)),

@@ -1,10 +1,13 @@
-import { and, count, desc, eq, lt, sql, type SQL } from 'drizzle-orm';
+import { and, count, desc, eq, lt, or, sql, type SQL } from 'drizzle-orm';
 
+import { normalizeSearchText } from '@/domain/searchText';
 import { getDueGroupBounds, type TaskGroup } from '@/domain/taskGroups';
 import type { IsoDate, IsoDateTime } from '@/utils/isoDate';
 
+import { containsKey } from '../conditions';
 import type { Executor } from '../Database';
 import { customers, taskCategories, tasks, type Task } from '../schema';
+import { matchLinkedCustomerName } from './customerSearch';
 
 const TASK_COLUMNS = {
   id: tasks.id,
@@ -47,6 +50,7 @@ const SORT_ORDERS = {
   due: sql`${tasks.dueAt} NULLS LAST, ${tasks.important} DESC,
     CASE ${tasks.priority} WHEN 'high' THEN 0 WHEN 'medium' THEN 1 ELSE 2 END, ${tasks.createdAt}`,
   latestCompletion: desc(tasks.completedAt),
+  openFirst: sql`${tasks.done}, ${tasks.archived}, ${tasks.completedAt} DESC, ${tasks.dueAt} NULLS LAST`,
 };
 
 /** Matches the tasks that are neither completed nor archived. */
@@ -72,6 +76,16 @@ export function listTasks(
 export async function findTaskSummary(executor: Executor, taskId: string): Promise<TaskSummary | null> {
   const [task] = await listTasks(executor, eq(tasks.id, taskId), 1);
   return task ?? null;
+}
+
+/** Matches the title or the customer's name, in archived tasks too. Open tasks come first. */
+export function searchTasks(executor: Executor, searchText: string, limit: number): Promise<TaskSummary[]> {
+  const searchKey = normalizeSearchText(searchText);
+  const condition = or(
+    containsKey(tasks.searchKey, searchKey),
+    matchLinkedCustomerName(executor, tasks.customerId, searchKey),
+  );
+  return listTasks(executor, condition, limit, 'openFirst');
 }
 
 function matchFilter(filter: TaskFilter, { done }: Pick<Task, 'done'>): SQL | undefined {

@@ -13,6 +13,7 @@ export const dashboard = {
     progress: 'Progress',
     activities: 'Activities',
     actionLists: 'Action lists',
+    report: 'Daily report',
     handbook: 'Handbook',
     knowledge: 'Knowledge',
     products: 'Products',

@@ -16,6 +16,7 @@ export const dashboard: Translation<typeof source> = {
     progress: '売上進捗',
     activities: '活動履歴',
     actionLists: '行動リスト',
+    report: '日報',
     handbook: 'ハンドブック',
     knowledge: 'ナレッジ',
     products: '商品マスタ',
