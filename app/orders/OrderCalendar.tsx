@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { WeekdayLabels } from '@/components/calendar/DayCell';
 import { PeriodStepper } from '@/components/sales/PeriodStepper';
-import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { SPACING } from '@/constants/tokens';
 import { useSettings } from '@/contexts/SettingsContext';
@@ -11,11 +11,11 @@ import { useToday } from '@/contexts/TodayContext';
 import type { DailySales } from '@/database/repositories/salesProgress';
 import { getCalendarMonth, getSalesPeriod, isInPeriod } from '@/domain/salesPeriod';
 import { useDateFormatter } from '@/hooks/useLocale';
-import { getDayType, listWeeks } from '@/utils/calendarDays';
+import { listWeeks } from '@/utils/calendarDays';
 import { addIsoMonths, type IsoDate } from '@/utils/isoDate';
 import { formatYen } from '@/utils/numberFormat';
 
-import { CalendarDayCell, DAY_TYPE_COLORS } from './CalendarDayCell';
+import { CalendarDayCell } from './CalendarDayCell';
 
 interface OrderCalendarProps {
   /** The calendar shows the month of this date. */
@@ -35,7 +35,7 @@ export function OrderCalendar({
   const { t } = useTranslation();
   const today = useToday();
   const { closingDay } = useSettings().settings;
-  const { formatMonth, formatPattern } = useDateFormatter();
+  const { formatMonth } = useDateFormatter();
   const month = getCalendarMonth(selectedDate);
   const weeks = listWeeks(month.startDate, month.endDate);
   const closingDate = getSalesPeriod(month.startDate, closingDay).endDate;
@@ -69,19 +69,7 @@ export function OrderCalendar({
         nextLabel={t('orders.calendar.nextMonth')}
         onStep={stepMonth}
       />
-      <View aria-hidden style={[styles.week, styles.weekdays]}>
-        {weeks[0]?.map((date) => (
-          <AppText
-            key={date}
-            variant="caption"
-            color={DAY_TYPE_COLORS[getDayType(date)]}
-            isCentered
-            style={styles.column}
-          >
-            {formatPattern(date, 'EEEEE')}
-          </AppText>
-        ))}
-      </View>
+      <WeekdayLabels dates={weeks[0] ?? []} />
       {weeks.map((dates) => (
         <View key={dates[0]} style={styles.week}>
           {dates.map(renderDay)}
@@ -94,6 +82,5 @@ export function OrderCalendar({
 const styles = StyleSheet.create({
   card: { paddingHorizontal: SPACING.xs, paddingVertical: SPACING.sm },
   week: { flexDirection: 'row' },
-  weekdays: { paddingVertical: SPACING.xs },
   column: { flex: 1 },
 });

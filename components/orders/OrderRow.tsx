@@ -8,6 +8,7 @@ import { getSignedTotal } from '@/domain/order';
 import { useDateFormatter } from '@/hooks/useLocale';
 import { joinDetails } from '@/utils/text';
 
+import { describeOrderProducts } from './orderText';
 import { AmountText } from '../sales/AmountText';
 import { Badge } from '../ui/Badge';
 import { HighlightedText } from '../ui/HighlightedText';
@@ -27,10 +28,7 @@ export function OrderRow({ order, omittedField, searchText = '' }: OrderRowProps
   const navigation = useNavigation();
   const { formatDateWithWeekday, formatShortDate } = useDateFormatter();
   const customerName = order.customerName ?? t('customers.deletedCustomer');
-  const productsText =
-    order.lineCount > 1
-      ? t('orders.moreProducts', { product: order.productLabel, otherCount: order.lineCount - 1 })
-      : order.productLabel;
+  const productsText = describeOrderProducts(order, t);
   const subtitle = joinDetails([omittedField === undefined && formatShortDate(order.date), productsText]);
 
   return (
