@@ -3,6 +3,7 @@ import { insertTestDocument, saveTestKnowledgeEntry } from '@/test/builders/libr
 import { saveTestOrder } from '@/test/builders/orders';
 import { saveTestTask } from '@/test/builders/tasks';
 import { createTestDatabase, runWrite, toInstant } from '@/test/testDatabase';
+import { listDates } from '@/utils/calendarDays';
 
 import type { Database } from '../../Database';
 import { searchCustomers } from '../customerSearch';
@@ -101,4 +102,27 @@ test('an open task precedes an archived one', async () => {
   const openId = await saveTestTask(database);
 
   expect((await findResults('send')).map(({ record }) => record.id)).toEqual([openId, archivedId]);
+});
+
+test('an order that matches by product code shows the code', async () => {
+  await saveTestOrder(database, null);
+
+  expect(await findResults('ａ－０１')).toMatchObject([{ record: { productLabel: 'A-01 ゆずぽん酢' } }]);
+});
+
+describe('with more than 100 orders', () => {
+  beforeEach(async () => {
+    await saveTestOrder(database, null, { date: '2026-12-31', lines: [{ productName: '米酢' }] });
+    for (const date of listDates('2027-01-01', '2027-04-14')) await saveTestOrder(database, null, { date });
+  });
+
+  test('a product of only the oldest order is found', async () => {
+    expect(await findResults('米酢')).toMatchObject([{ record: { date: '2026-12-31' } }]);
+  });
+
+  test('a common product gives the newest orders', async () => {
+    const expectedDates = ['2027-04-14', '2027-04-13', '2027-04-12', '2027-04-11'];
+
+    expect(await findResults('ゆず')).toMatchObject(expectedDates.map((date) => ({ record: { date } })));
+  });
 });
