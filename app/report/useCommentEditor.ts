@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 
 import { saveReportComments, type CommentsByDate } from '@/database/repositories/dailyReport';
 import { longTextSchema } from '@/domain/fieldSchemas';
@@ -15,6 +15,11 @@ interface CommentEditor {
   retrySave(): void;
 }
 
+/** A write that waits for the database. Until it starts, newer text replaces its `comments`. */
+interface QueuedWrite {
+  comments: CommentsByDate;
+}
+
 function selectValidComments(comments: CommentsByDate): CommentsByDate {
   const validComments: CommentsByDate = {};
   for (const [date, comment] of Object.entries(comments)) {
@@ -25,18 +30,36 @@ function selectValidComments(comments: CommentsByDate): CommentsByDate {
 }
 
 /**
- * Commits on every change, without a debounce that a killed process would lose. Each write includes every
- * edited day, so the next successful write also stores the text of a failed one.
+ * Commits each change without a debounce, and queues at most one write, so the stored text keeps up with typing.
+ * Each write includes every edited day, so the next successful write also stores the text of a failed one.
  */
 export function useCommentEditor(): CommentEditor {
   const [typedComments, setTypedComments] = useState<CommentsByDate>({});
   // The mutation's own `isError` is false while a retry is pending, although the text is still unsaved.
   const [hasSaveFailed, setHasSaveFailed] = useState(false);
-  const saveMutation = useDatabaseMutation(saveReportComments);
+  const queuedWriteRef = useRef<QueuedWrite | null>(null);
+
+  function dequeueWrite(write: QueuedWrite): void {
+    if (queuedWriteRef.current === write) queuedWriteRef.current = null;
+  }
+
+  const saveMutation = useDatabaseMutation((executor, write: QueuedWrite) => {
+    dequeueWrite(write);
+    return saveReportComments(executor, selectValidComments(write.comments));
+  });
 
   function saveComments(comments: CommentsByDate): void {
-    saveMutation.mutate(selectValidComments(comments), {
-      onSettled: (_result, error) => setHasSaveFailed(error !== null),
+    if (queuedWriteRef.current !== null) {
+      queuedWriteRef.current.comments = comments;
+      return;
+    }
+    queuedWriteRef.current = { comments };
+    saveMutation.mutate(queuedWriteRef.current, {
+      onSettled(_result, error, write) {
+        // The write is still queued if its transaction failed to begin.
+        dequeueWrite(write);
+        setHasSaveFailed(error !== null);
+      },
     });
   }
 

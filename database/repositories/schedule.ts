@@ -25,7 +25,7 @@ export const INITIAL_SCHEDULE_LIMITS = {
 export type ScheduleLimits = typeof INITIAL_SCHEDULE_LIMITS;
 export type ScheduleSectionName = keyof ScheduleLimits;
 
-export interface SchedulePage<Row> {
+interface SchedulePage<Row> {
   totalCount: number;
   rows: Row[];
 }

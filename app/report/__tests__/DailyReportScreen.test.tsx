@@ -13,6 +13,7 @@ import {
 import { createTestApp, type TestApp } from '@/test/testApp';
 
 const COMMENT = 'Orders are up before the holidays.';
+const SLOW_COMMIT_MS = 1000;
 
 let app: TestApp;
 
@@ -102,37 +103,53 @@ describe('a typed comment', () => {
   });
 });
 
-describe('after a failed write', () => {
-  beforeEach(async () => {
-    app.connection.failingSqlPattern = /insert into "report_comments"/;
-    await enterText('Comment', COMMENT);
-    app.connection.failingSqlPattern = null;
+test('changes typed during a slow write are stored by one further write', async () => {
+  const executeScript = app.connection.executeScript.bind(app.connection);
+  jest.spyOn(app.connection, 'executeScript').mockImplementation(async (sql) => {
+    if (sql.startsWith('COMMIT')) await new Promise((resolve) => setTimeout(resolve, SLOW_COMMIT_MS));
+    return executeScript(sql);
   });
+  for (const text of ['R', 'Ra', 'Rai', 'Rain', 'Rainy']) await enterText('Comment', text);
 
-  test('"Try again" stores the comment', async () => {
-    await pressButton('Try again');
+  await advanceTime(2 * SLOW_COMMIT_MS);
 
-    expect(await readStoredComments()).toEqual([{ date: '2027-04-14', comment: COMMENT }]);
-    expect(screen.queryByRole('button', { name: 'Try again' })).not.toBeOnTheScreen();
-  });
-
-  test("typing another day's comment stores both", async () => {
-    await pressButton('Previous day');
-    await enterText('Comment', 'Rain all day');
-
-    expect(await readStoredComments()).toEqual([
-      { date: '2027-04-13', comment: 'Rain all day' },
-      { date: '2027-04-14', comment: COMMENT },
-    ]);
-  });
-
-  test('leaving asks for confirmation', async () => {
-    // iOS cancels the back gesture of a screen with this prop, and then reports the attempt.
-    const guardedScreen = screen.UNSAFE_getByProps({ preventNativeDismiss: true });
-
-    fireEvent(guardedScreen, 'nativeDismissCancelled', { nativeEvent: { dismissCount: 1 } });
-    await flushUpdates();
-
-    expect(screen.getByRole('heading', { name: 'Discard your changes?' })).toBeOnTheScreen();
-  });
+  expect(await readStoredComments()).toEqual([{ date: '2027-04-14', comment: 'Rainy' }]);
 });
+
+describe.each([/BEGIN/, /insert into "report_comments"/])(
+  'after a write fails at %s',
+  (failingSqlPattern) => {
+    beforeEach(async () => {
+      app.connection.failingSqlPattern = failingSqlPattern;
+      await enterText('Comment', COMMENT);
+      app.connection.failingSqlPattern = null;
+    });
+
+    test('"Try again" stores the comment', async () => {
+      await pressButton('Try again');
+
+      expect(await readStoredComments()).toEqual([{ date: '2027-04-14', comment: COMMENT }]);
+      expect(screen.queryByRole('button', { name: 'Try again' })).not.toBeOnTheScreen();
+    });
+
+    test("typing another day's comment stores both", async () => {
+      await pressButton('Previous day');
+      await enterText('Comment', 'Rain all day');
+
+      expect(await readStoredComments()).toEqual([
+        { date: '2027-04-13', comment: 'Rain all day' },
+        { date: '2027-04-14', comment: COMMENT },
+      ]);
+    });
+
+    test('leaving asks for confirmation', async () => {
+      // iOS cancels the back gesture of a screen with this prop, and then reports the attempt.
+      const guardedScreen = screen.UNSAFE_getByProps({ preventNativeDismiss: true });
+
+      fireEvent(guardedScreen, 'nativeDismissCancelled', { nativeEvent: { dismissCount: 1 } });
+      await flushUpdates();
+
+      expect(screen.getByRole('heading', { name: 'Discard your changes?' })).toBeOnTheScreen();
+    });
+  },
+);
