@@ -19,7 +19,8 @@ export const MAX_IMPORT_MEGABYTES = 20;
 export const MAX_IMPORT_BYTES = MAX_IMPORT_MEGABYTES * BYTES_PER_MEGABYTE;
 export const MAX_IMPORT_ROW_COUNT = 50_000;
 export const MAX_IMPORT_COLUMN_COUNT = 500;
-export const MAX_BACKUP_BYTES = 500 * BYTES_PER_MEGABYTE;
+export const MAX_BACKUP_MEGABYTES = 500;
+export const MAX_BACKUP_BYTES = MAX_BACKUP_MEGABYTES * BYTES_PER_MEGABYTE;
 
 /** The number of rows that a long list loads first. */
 export const PAGE_SIZE = 50;

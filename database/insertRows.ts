@@ -3,7 +3,7 @@ import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import type { Executor } from './Database';
 
-const ROWS_PER_STATEMENT = 500;
+const ROWS_PER_STATEMENT = 1000;
 
 interface InsertOptions {
   /** When a row's key already exists, these columns of the stored row are updated and the insert is skipped. */

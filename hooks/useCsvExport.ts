@@ -38,15 +38,15 @@ export function useCsvExport(
 
     const dates = kind === 'customers' ? [today] : [period.startDate, period.endDate];
     const fileName = `${[t(`transfer.exports.${kind}`), ...dates].join('_')}.csv`;
-    const bytes = new TextEncoder().encode(csv);
+    const temporaryUri = await services.fileStore.createTemporaryFile(
+      fileName,
+      new TextEncoder().encode(csv),
+    );
 
     if (destination === 'share') {
-      await services.shareTemporaryFile(
-        await services.fileStore.createTemporaryFile(fileName, bytes),
-        CSV_MIME_TYPE,
-      );
+      await services.shareTemporaryFile(temporaryUri, CSV_MIME_TYPE);
       onExported();
-    } else if (await services.saveToPickedDirectory(fileName, CSV_MIME_TYPE, bytes)) {
+    } else if (await services.saveToPickedDirectory(temporaryUri, CSV_MIME_TYPE)) {
       showSuccess(t('transfer.exportSaved', { fileName }));
       onExported();
     }

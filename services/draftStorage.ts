@@ -15,3 +15,9 @@ export function writeDraft(store: KeyValueStore, draftKey: string, values: objec
 export function deleteDraft(store: KeyValueStore, draftKey: string): Promise<void> {
   return store.removeItem(DRAFT_KEY_PREFIX + draftKey);
 }
+
+export async function deleteAllDrafts(store: KeyValueStore): Promise<void> {
+  for (const key of await store.getAllKeys()) {
+    if (key.startsWith(DRAFT_KEY_PREFIX)) await store.removeItem(key);
+  }
+}

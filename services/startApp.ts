@@ -1,10 +1,11 @@
 import { openDatabase, type Database } from '@/database/Database';
+import { findRestoreState } from '@/database/repositories/restoreState';
 import type { SqlConnection } from '@/database/SqlConnection';
 import type { LockRecord } from '@/domain/lock';
 import type { Settings } from '@/domain/settings';
 
 import type { AppServices } from './AppServices';
-import { deleteOrphanedFiles } from './files/documentFiles';
+import { finishReplacement } from './backup/replaceData';
 import { deleteLockRecord, readLockRecord } from './lock/lockStorage';
 import { readSettings } from './settingsStorage';
 
@@ -26,10 +27,12 @@ export async function startApp(services: AppServices): Promise<StartupResult> {
   if (await isFreshInstall(connection)) await deleteLockRecord(services.secureStore);
 
   const database = await openDatabase(connection);
+  const restoreState = await database.runRead(findRestoreState);
   const [settings, lockRecord] = await Promise.all([
-    readSettings(services.keyValueStore),
+    // After an interrupted restore, the key-value store may still hold the settings of the replaced data.
+    restoreState?.pendingSettings ?? readSettings(services.keyValueStore),
     readLockRecord(services.secureStore),
-    deleteOrphanedFiles(database, services.fileStore),
+    finishReplacement(database, services),
   ]);
   return { database, settings, lockRecord };
 }

@@ -6,6 +6,8 @@ const PARSE_CHUNK_LENGTH = 65_536;
 // Spreadsheets evaluate a cell that starts with one of these, and Japanese Excel also accepts the full-width forms.
 // Including the apostrophe, which is the escape character, makes the escape reversible.
 const FORMULA_PREFIX_PATTERN = /^[=+\-@\t\r'＝＋－＠]/;
+const UNPARSE_CONFIG = { escapeFormulae: FORMULA_PREFIX_PATTERN };
+const QUOTED_CHARACTER_PATTERN = /[",\r\n\uFEFF]/;
 
 /** Excel reads a CSV file as UTF-8 only if it starts with this. */
 export const BYTE_ORDER_MARK = '\uFEFF';
@@ -43,7 +45,13 @@ export function parseCsv(text: string, delimiter: string, maxRowCount = Infinity
 
 /** Returns CRLF-terminated lines in which no text cell can run as a formula. */
 export function formatCsvRows(rows: CsvCell[][]): string {
-  return rows.length === 0 ? '' : `${Papa.unparse(rows, { escapeFormulae: FORMULA_PREFIX_PATTERN })}\r\n`;
+  return rows.length === 0 ? '' : `${Papa.unparse(rows, UNPARSE_CONFIG)}\r\n`;
+}
+
+/** Formats one text cell like `formatCsvRows`. Most cells need no change, and skip the much slower library call. */
+export function formatCsvCell(text: string): string {
+  if (!FORMULA_PREFIX_PATTERN.test(text) && !QUOTED_CHARACTER_PATTERN.test(text)) return text;
+  return Papa.unparse([[text]], UNPARSE_CONFIG);
 }
 
 /** Reverses the formula escape of `formatCsvRows`. */

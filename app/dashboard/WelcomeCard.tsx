@@ -34,6 +34,11 @@ export function WelcomeCard(): ReactNode {
           label={t('transfer.importList')}
           onPress={() => navigation.navigate('Import', { kind: 'customers' })}
         />
+        <TextButton
+          variant="section"
+          label={t('backup.restoreTitles.file')}
+          onPress={() => navigation.navigate('Restore', { source: 'file' })}
+        />
       </View>
     </Card>
   );

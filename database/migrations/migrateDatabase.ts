@@ -3,11 +3,12 @@ import { runInTransaction } from '../transaction';
 import { CUSTOMER_TABLES_SQL } from './version1/customers';
 import { LIBRARY_TABLES_SQL } from './version1/library';
 import { ORDER_TABLES_SQL } from './version1/orders';
+import { RESTORE_TABLES_SQL } from './version1/restore';
 import { TASK_TABLES_SQL } from './version1/tasks';
 
 /** The script at index N upgrades `user_version` N to N + 1. Released scripts never change. */
 export const MIGRATIONS: readonly string[] = [
-  CUSTOMER_TABLES_SQL + ORDER_TABLES_SQL + TASK_TABLES_SQL + LIBRARY_TABLES_SQL,
+  CUSTOMER_TABLES_SQL + ORDER_TABLES_SQL + TASK_TABLES_SQL + LIBRARY_TABLES_SQL + RESTORE_TABLES_SQL,
 ];
 
 export class NewerDatabaseError extends Error {

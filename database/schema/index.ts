@@ -2,4 +2,5 @@
 export * from './customers';
 export * from './library';
 export * from './orders';
+export * from './restore';
 export * from './tasks';

@@ -1,4 +1,5 @@
 import type { FileStore } from '@/services/files/FileStore';
+import { concatenateBytes } from '@/utils/bytes';
 
 type FileMap = Map<string, Uint8Array<ArrayBuffer>>;
 
@@ -31,6 +32,10 @@ export class MemoryFileStore implements FileStore {
     return [...this.storedFiles.keys()];
   }
 
+  async readFile(filePath: string): Promise<Uint8Array<ArrayBuffer> | null> {
+    return this.storedFiles.get(filePath) ?? null;
+  }
+
   async writeFile(filePath: string, bytes: Uint8Array<ArrayBuffer>): Promise<void> {
     this.storedFiles.set(filePath, bytes);
   }
@@ -45,6 +50,11 @@ export class MemoryFileStore implements FileStore {
 
   async createTemporaryFile(fileName: string, bytes: Uint8Array<ArrayBuffer>): Promise<string> {
     return this.addTemporaryFile(fileName, bytes);
+  }
+
+  async appendToTemporaryFile(temporaryUri: string, bytes: Uint8Array<ArrayBuffer>): Promise<void> {
+    const previousBytes = requireBytes(this.temporaryFiles, temporaryUri);
+    this.temporaryFiles.set(temporaryUri, concatenateBytes([previousBytes, bytes]));
   }
 
   async readTemporaryFile(temporaryUri: string): Promise<Uint8Array<ArrayBuffer>> {

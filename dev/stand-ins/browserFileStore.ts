@@ -24,7 +24,7 @@ export function getTemporaryFile(temporaryUri: string): File {
 }
 
 async function readStoredFile(filePath: string, fileName = filePath): Promise<File | null> {
-  const bytes = await get<Uint8Array<ArrayBuffer>>(FILE_KEY_PREFIX + filePath);
+  const bytes = await browserFileStore.readFile(filePath);
   return bytes ? new File([bytes], fileName, { type: MIME_TYPES[getFileExtension(filePath)] }) : null;
 }
 
@@ -38,6 +38,7 @@ export const browserFileStore: FileStore = {
     const fileKeys = (await keys<string>()).filter((key) => key.startsWith(FILE_KEY_PREFIX));
     return fileKeys.map((key) => key.slice(FILE_KEY_PREFIX.length));
   },
+  readFile: async (filePath) => (await get<Uint8Array<ArrayBuffer>>(FILE_KEY_PREFIX + filePath)) ?? null,
   writeFile: (filePath, bytes) => set(FILE_KEY_PREFIX + filePath, bytes),
   async storeTemporaryFile(temporaryUri, filePath) {
     const buffer = await getTemporaryFile(temporaryUri).arrayBuffer();
@@ -45,6 +46,10 @@ export const browserFileStore: FileStore = {
   },
   deleteFile: (filePath) => del(FILE_KEY_PREFIX + filePath),
   createTemporaryFile: async (fileName, bytes) => registerTemporaryFile(new File([bytes], fileName)),
+  async appendToTemporaryFile(temporaryUri, bytes) {
+    const file = getTemporaryFile(temporaryUri);
+    temporaryFiles.set(temporaryUri, new File([file, bytes], file.name));
+  },
   readTemporaryFile: async (temporaryUri) =>
     new Uint8Array(await getTemporaryFile(temporaryUri).arrayBuffer()),
   async createTemporaryCopy(filePath, fileName) {

@@ -1,6 +1,7 @@
 import { getStoredPhotoSize, PHOTO_JPEG_QUALITY } from '@/domain/document';
 import { PermissionDeniedError, type PickedFile } from '@/services/files/FilePicker';
 import type { FileServices } from '@/services/files/FileServices';
+import { formatHexadecimal } from '@/utils/bytes';
 
 import { browserFileStore, getTemporaryFile, registerTemporaryFile } from './browserFileStore';
 import { BrowserPdfView } from './BrowserPdfView';
@@ -38,10 +39,15 @@ async function shrinkPhoto(uri: string): Promise<PickedFile> {
   return toPickedFile(new File([blob], 'photo.jpg', { type: blob.type }));
 }
 
-async function downloadTemporaryFile(temporaryUri: string): Promise<void> {
-  const { name } = getTemporaryFile(temporaryUri);
-  Object.assign(document.createElement('a'), { href: temporaryUri, download: name }).click();
-  reportStandInAction(`Shared ${name}`);
+/** Returns the file name. */
+function downloadTemporaryFile(temporaryUri: string): string {
+  const file = getTemporaryFile(temporaryUri);
+  // As a URL, `temporaryUri` still has the content from before any append.
+  Object.assign(document.createElement('a'), {
+    href: URL.createObjectURL(file),
+    download: file.name,
+  }).click();
+  return file.name;
 }
 
 export function createPreviewFileServices(): FileServices {
@@ -54,12 +60,17 @@ export function createPreviewFileServices(): FileServices {
       recoverPendingPhoto: async () => null,
     },
     shrinkPhoto,
-    shareTemporaryFile: downloadTemporaryFile,
-    async saveToPickedDirectory(fileName, _mimeType, bytes) {
-      await downloadTemporaryFile(await browserFileStore.createTemporaryFile(fileName, bytes));
+    async shareTemporaryFile(temporaryUri) {
+      const fileName = downloadTemporaryFile(temporaryUri);
+      reportStandInAction(`Shared ${fileName}`);
+    },
+    async saveToPickedDirectory(temporaryUri) {
+      const fileName = downloadTemporaryFile(temporaryUri);
+      await browserFileStore.deleteTemporaryFile(temporaryUri);
       reportStandInAction(`Saved ${fileName} to the picked directory`);
       return true;
     },
+    hashBytes: async (bytes) => formatHexadecimal(await crypto.subtle.digest('SHA-256', bytes)),
     PdfView: BrowserPdfView,
     async openFileExternally(_uri, mimeType) {
       reportStandInAction(`Opened the ${mimeType} file in another app`);

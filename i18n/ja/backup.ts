@@ -1,4 +1,95 @@
 import type { backup as source } from '../en/backup';
 import type { Translation } from '../types';
 
-export const backup: Translation<typeof source> = {};
+export const backup: Translation<typeof source> = {
+  title: 'バックアップと復元',
+  deviceOnlyHint:
+    'データはこの端末だけに保存されます。紛失や機種変更に備えて、定期的にバックアップしてください。',
+  adviceNever: 'バックアップがまだありません。',
+  adviceDaysAgo: '前回のバックアップは{{dayCount}}日前です。',
+  adviceAction: '作成する',
+  lastBackup: '前回のバックアップ',
+  never: '未作成',
+  daysAgo: '{{dayCount}}日前',
+  contentHint: 'すべての記録、ハンドブックの資料、設定を1つのZIPファイルにまとめます。',
+  storageHint:
+    'ファイルはこの端末以外にも保管してください。パスワードはかからないため、自分だけが開ける場所を選んでください。',
+  creating: 'バックアップ中',
+  busy: '処理が終わるまでお待ちください。',
+  saved: 'バックアップを保存しました',
+  dateNotRecorded: 'バックアップは保存しましたが、日時を記録できませんでした。',
+  failed: 'バックアップを保存できませんでした。空き容量を確認するか、別の保存先でお試しください。',
+  notRestorable: '内容の確認で問題が見つかったため、バックアップは保存していません。{{cause}}',
+  shareQuestion: 'バックアップを保存できましたか？',
+  shareMessage:
+    '共有先に届いたかどうかは、アプリからは分かりません。保存できていれば、バックアップ済みとして記録します。',
+  shareKept: '保存できた',
+  shareCancelled: '保存していない',
+  restoreSection: '復元',
+  newPhoneHint: '機種変更のときは、前の端末でバックアップを作成し、新しい端末でそのファイルから復元します。',
+  restoreTitles: { file: 'バックアップから復元', undoCopy: '前回の復元を取り消す' },
+  sourceHints: {
+    file: '名前が「meguri-backup」で始まるZIPファイルを選んでください。置き換える前に内容を確認できます。',
+    undoCopy:
+      '前回復元する直前のデータに戻します。復元後に入力した内容は保管され、もう一度取り消すと元に戻ります。',
+  },
+  openActions: { file: 'バックアップファイルを選ぶ', undoCopy: '復元前のデータを確認' },
+  checking: '確認中',
+  dateCaptions: { file: '問題なく復元できます', undoCopy: '前回復元する直前のデータ' },
+  currentColumn: '現在',
+  newColumn: '実行後',
+  countComparison: '{{label}}：現在{{currentCount}}件、実行後{{newCount}}件',
+  records: {
+    customers: '顧客',
+    activities: '活動',
+    orders: '受注・返品',
+    products: '商品',
+    tasks: 'タスク',
+    actionLists: '行動リスト',
+    documents: '資料',
+    knowledge: 'ナレッジ',
+  },
+  previewHint: '設定も置き換わり、入力途中の下書きは削除されます。ロックの設定は変わりません。',
+  restoreActions: { file: 'このバックアップを復元', undoCopy: 'このデータに戻す' },
+  confirmTitle: 'すべてのデータを置き換えますか？',
+  confirmMessage:
+    'この端末のデータを、{{backupDate}} 時点の内容に置き換えます。現在のデータは次の復元まで保管されるので、あとから取り消せます。',
+  confirmAction: 'すべて置き換える',
+  undoCopyReplaced: '前回の復元より前のデータは、完全に削除されます。',
+  restoring: '復元中',
+  restored: { file: 'バックアップを復元しました', undoCopy: '復元を取り消しました' },
+  restoreFailed:
+    '復元できませんでした。データは変更されていません。空き容量を確認して、もう一度お試しください。',
+  refused: '{{cause}}データは変更されていません。',
+  refusals: {
+    empty: 'このファイルは空です。',
+    notBackup: 'このアプリのバックアップファイルではありません。',
+    damagedArchive:
+      'ファイルが途中で切れているか、壊れています。もう一度コピーまたはダウンロードしてください。',
+    tooLarge: 'バックアップの上限（{{maxMegabytes}}MB）を超えています。',
+    unsafeEntryName: '安全でないファイル名「{{entryName}}」が含まれています。',
+    newerVersion: '新しいバージョンで作成されたバックアップです。先にアプリを更新してください。',
+    missingEntry: 'バックアップの中に {{entryName}} がありません。',
+    changedEntry: '{{entryName}} がバックアップ後に編集されたか、壊れています。',
+    malformedEntry: 'バックアップの中の {{entryName}} を読み取れません。',
+    invalidValue: '{{entryName}} の{{rowNumber}}行目で、「{{columnName}}」の値が正しくありません。',
+    duplicateRow: '{{entryName}} の{{rowNumber}}行目が、前の行と重複しています。',
+    danglingReference:
+      '{{entryName}} の{{rowNumber}}行目で、「{{columnName}}」に対応する記録が見つかりません。',
+    tooManyDocuments: '資料がハンドブックの上限（{{maxDocumentCount}}件）を超えています。',
+  },
+  deletion: {
+    action: 'すべてのデータを削除',
+    title: 'すべてのデータを削除しますか？',
+    message:
+      'この端末の記録、資料、下書きと、復元の取り消し用データをすべて削除します。言語とロック以外の設定も初期状態に戻ります。',
+    backUpFirst: '先にバックアップする',
+    continue: '削除に進む',
+    finalTitle: 'この操作は取り消せません',
+    finalMessage: '保存済みのバックアップファイルがなければ、データは元に戻せません。',
+    acknowledgement: '内容を確認しました',
+    confirm: '完全に削除する',
+    done: 'すべてのデータを削除しました',
+    failed: '削除できませんでした。データは変更されていません。もう一度お試しください。',
+  },
+};

@@ -1,7 +1,10 @@
+import { CryptoDigestAlgorithm, digest } from 'expo-crypto';
 import { File } from 'expo-file-system';
 import { startActivityAsync } from 'expo-intent-launcher';
 import { shareAsync } from 'expo-sharing';
 import { Linking, Platform } from 'react-native';
+
+import { formatHexadecimal } from '@/utils/bytes';
 
 import { deviceFilePicker } from './filePicker';
 import { deviceFileStore } from './fileStore';
@@ -43,6 +46,7 @@ export function createDeviceFileServices(): FileServices {
     shrinkPhoto: shrinkDevicePhoto,
     shareTemporaryFile,
     saveToPickedDirectory,
+    hashBytes: async (bytes) => formatHexadecimal(await digest(CryptoDigestAlgorithm.SHA256, bytes)),
     // Android's WebView cannot render a PDF.
     PdfView: Platform.OS === 'ios' ? IosPdfView : null,
     openFileExternally,

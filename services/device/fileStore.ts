@@ -1,5 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
+import { readFileChunks } from './readFileChunks';
 import type { FileStore } from '../files/FileStore';
 
 // A subdirectory, because the document directory also holds the database.
@@ -42,6 +43,12 @@ function deleteIfPresent(entry: File | Directory): void {
   if (entry.exists) entry.delete();
 }
 
+async function readAllBytes(file: File): Promise<Uint8Array<ArrayBuffer>> {
+  const bytes = new Uint8Array(file.size);
+  await readFileChunks(file, (chunk, offset) => bytes.set(chunk, offset));
+  return bytes;
+}
+
 export const deviceFileStore: FileStore = {
   async findFileUri(filePath) {
     const file = getStoredFile(filePath);
@@ -50,6 +57,10 @@ export const deviceFileStore: FileStore = {
   async listFilePaths() {
     const entries = getStoreDirectory().list();
     return entries.map((entry) => entry.name);
+  },
+  async readFile(filePath) {
+    const file = getStoredFile(filePath);
+    return file.exists ? readAllBytes(file) : null;
   },
   async writeFile(filePath, bytes) {
     const file = getStoredFile(filePath);
@@ -64,7 +75,8 @@ export const deviceFileStore: FileStore = {
     await file.write(bytes);
     return file.uri;
   },
-  readTemporaryFile: (temporaryUri) => new File(temporaryUri).bytes(),
+  appendToTemporaryFile: async (temporaryUri, bytes) => new File(temporaryUri).write(bytes, { append: true }),
+  readTemporaryFile: (temporaryUri) => readAllBytes(new File(temporaryUri)),
   async createTemporaryCopy(filePath, fileName) {
     const copy = getOutgoingFile(fileName);
     await getStoredFile(filePath).copy(copy, { overwrite: true });

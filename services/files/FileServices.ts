@@ -17,8 +17,13 @@ export interface FileServices {
   shrinkPhoto(uri: string): Promise<Pick<PickedFile, 'uri' | 'byteCount'>>;
   /** Opens the system share sheet, and may delete the file afterwards. A cancellation also resolves. */
   shareTemporaryFile(temporaryUri: string, mimeType: string): Promise<void>;
-  /** Writes a new file in a directory that the user picks. Returns false if the user cancels. */
-  saveToPickedDirectory(fileName: string, mimeType: string, bytes: Uint8Array<ArrayBuffer>): Promise<boolean>;
+  /**
+   * Copies the file to a directory that the user picks, and verifies the copy by reading it back. Returns false
+   * if the user cancels. A failure leaves no copy, and the temporary file is always deleted.
+   */
+  saveToPickedDirectory(temporaryUri: string, mimeType: string): Promise<boolean>;
+  /** Returns the SHA-256 digest of `bytes` in hexadecimal. */
+  hashBytes(bytes: Uint8Array<ArrayBuffer>): Promise<string>;
   /** Null where the platform cannot render a PDF inside the app. */
   PdfView: ComponentType<FileViewProps> | null;
   /** Returns false if no other app opened the file. */

@@ -1,6 +1,7 @@
 import { MAX_DOCUMENT_BYTES } from '@/constants/limits';
-import type { Database } from '@/database/Database';
+import type { Database, Executor } from '@/database/Database';
 import { deleteDocument, insertDocument, isDocumentFile } from '@/database/repositories/documents';
+import { findRestoreState } from '@/database/repositories/restoreState';
 import type { HandbookDocument } from '@/database/schema';
 import { isPhotoType, type DocumentInput } from '@/domain/document';
 import { buildFileName, getFileExtension, removeFileExtension } from '@/utils/fileName';
@@ -14,11 +15,15 @@ export class DocumentTooLargeError extends Error {}
 
 // Each launch repeats the cleanup, so its failure must not fail the operation that preceded it.
 export function logCleanupError(error: unknown): void {
-  console.warn('File cleanup failed', error);
+  console.warn('Cleanup failed', error);
+}
+
+export function discardTemporaryFile(fileStore: FileStore, temporaryUri: string): Promise<void> {
+  return fileStore.deleteTemporaryFile(temporaryUri).catch(logCleanupError);
 }
 
 export function discardPickedFile(fileStore: FileStore, file: PickedFile): Promise<void> {
-  return fileStore.deleteTemporaryFile(file.uri).catch(logCleanupError);
+  return discardTemporaryFile(fileStore, file.uri);
 }
 
 async function replaceWithShrunkPhoto(services: FileServices, photo: PickedFile): Promise<PickedFile> {
@@ -83,11 +88,24 @@ export async function shareDocumentFile(services: FileServices, document: Handbo
   await services.shareTemporaryFile(temporaryUri, document.mimeType);
 }
 
-/** Deletes the stored files that a killed process left without a row. It must not run during a save. */
-export async function deleteOrphanedFiles(database: Database, fileStore: FileStore): Promise<void> {
+async function isReferencedFile(executor: Executor, filePath: string): Promise<boolean> {
+  if (await isDocumentFile(executor, filePath)) return true;
+  const undoFilePaths = (await findRestoreState(executor))?.undoSummary?.filePaths ?? [];
+  return undoFilePaths.includes(filePath);
+}
+
+/**
+ * Deletes those of `filePaths`, by default all stored files, that belong to neither a document nor the undo
+ * copy of a restore. It must not run during a save.
+ */
+export async function deleteOrphanedFiles(
+  database: Database,
+  fileStore: FileStore,
+  filePaths?: string[],
+): Promise<void> {
   try {
-    for (const filePath of await fileStore.listFilePaths()) {
-      const isReferenced = await database.runRead((executor) => isDocumentFile(executor, filePath));
+    for (const filePath of filePaths ?? (await fileStore.listFilePaths())) {
+      const isReferenced = await database.runRead((executor) => isReferencedFile(executor, filePath));
       if (!isReferenced) await fileStore.deleteFile(filePath);
     }
   } catch (error) {

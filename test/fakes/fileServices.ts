@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
+import { basename } from 'node:path';
 import { Platform } from 'react-native';
 
 import { MemoryFileStore } from '@/dev/stand-ins/MemoryFileStore';
+import { hashBytesWithNode } from '@/dev/stand-ins/nodeHash';
 import type { FilePicker } from '@/services/files/FilePicker';
 import type { FileServices } from '@/services/files/FileServices';
 
@@ -13,12 +15,16 @@ export interface FakeFileServices extends FileServices {
   fileStore: MemoryFileStore;
   /** By default every picker is cancelled. */
   filePicker: jest.Mocked<FilePicker>;
+  /** The files that `saveToPickedDirectory` has written, keyed by name. */
+  pickedDirectoryFiles: Map<string, Uint8Array<ArrayBuffer>>;
 }
 
 export function createFakeFileServices(): FakeFileServices {
   const fileStore = new MemoryFileStore();
+  const pickedDirectoryFiles: FakeFileServices['pickedDirectoryFiles'] = new Map();
   return {
     fileStore,
+    pickedDirectoryFiles,
     filePicker: {
       takePhoto: jest.fn().mockResolvedValue(null),
       pickPhoto: jest.fn().mockResolvedValue(null),
@@ -30,7 +36,12 @@ export function createFakeFileServices(): FakeFileServices {
       byteCount: SHRUNK_PHOTO_BYTES.length,
     })),
     shareTemporaryFile: jest.fn(async () => {}),
-    saveToPickedDirectory: jest.fn(async () => true),
+    saveToPickedDirectory: jest.fn(async (temporaryUri) => {
+      pickedDirectoryFiles.set(basename(temporaryUri), await fileStore.readTemporaryFile(temporaryUri));
+      await fileStore.deleteTemporaryFile(temporaryUri);
+      return true;
+    }),
+    hashBytes: hashBytesWithNode,
     PdfView: Platform.OS === 'ios' ? FakePdfView : null,
     openFileExternally: jest.fn(async () => Platform.OS === 'android'),
     openAppSettings: jest.fn(async () => {}),

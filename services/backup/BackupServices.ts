@@ -1,0 +1,3 @@
+import type { AppServices } from '../AppServices';
+
+export type BackupServices = Pick<AppServices, 'fileStore' | 'keyValueStore' | 'hashBytes' | 'generateId'>;
