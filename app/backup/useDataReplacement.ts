@@ -25,7 +25,7 @@ export function useDataReplacement(
   replaceData: (currentSettings: Settings) => Promise<Settings>,
   successKey: TranslationKey,
 ): DataReplacement {
-  const { t } = useTranslation();
+  const { i18n } = useTranslation();
   const navigation = useNavigation();
   const queryClient = useQueryClient();
   const { replaceSettings } = useSettings();
@@ -38,11 +38,12 @@ export function useDataReplacement(
   });
   useBusyGuard(isPending);
 
-  // An effect, because the guard must be lifted first, and the message must use the restored language.
+  // An effect, because the guard must be disabled before the screen is removed.
   const returnToDashboard = useEffectEvent(() => {
     queryClient.removeQueries({ queryKey: [DATABASE_QUERY_KEY] });
     navigation.reset({ index: 0, routes: [{ name: 'Tabs' }] });
-    showSuccess(t(successKey));
+    // Unlike the hook's `t`, this already uses the restored language.
+    showSuccess(i18n.t(successKey));
   });
   useEffect(() => {
     if (isSuccess) returnToDashboard();

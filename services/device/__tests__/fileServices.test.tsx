@@ -1,4 +1,5 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
+import { digest } from 'expo-crypto';
 import { File, Paths } from 'expo-file-system';
 import { startActivityAsync } from 'expo-intent-launcher';
 import { shareAsync } from 'expo-sharing';
@@ -6,6 +7,7 @@ import { Linking, Platform } from 'react-native';
 
 import { createDeviceFileServices } from '../fileServices';
 
+jest.mock('expo-crypto', () => ({ CryptoDigestAlgorithm: { SHA256: 'SHA-256' }, digest: jest.fn() }));
 jest.mock('expo-intent-launcher', () => ({ startActivityAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
@@ -24,6 +26,14 @@ test("opens the app's system settings", async () => {
   await createDeviceFileServices().openAppSettings();
 
   expect(Linking.openSettings).toHaveBeenCalled();
+});
+
+test('formats the native SHA-256 digest with two digits per byte', async () => {
+  const bytes = Uint8Array.of(1);
+  jest.mocked(digest).mockResolvedValueOnce(Uint8Array.of(0x00, 0x0a, 0xff).buffer);
+
+  expect(await createDeviceFileServices().hashBytes(bytes)).toBe('000aff');
+  expect(digest).toHaveBeenCalledWith('SHA-256', bytes);
 });
 
 describe('on iOS', () => {

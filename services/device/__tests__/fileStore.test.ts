@@ -1,6 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
 import { deviceFileStore } from '../fileStore';
+import { FILE_CHUNK_BYTE_COUNT } from '../readFileChunks';
 
 // jest-expo runs expo-file-system on the in-memory file system that the library publishes for tests.
 const BYTES = Uint8Array.of(1, 2, 3);
@@ -87,4 +88,34 @@ test.each([
   await deviceFileStore.clearTemporaryFiles();
 
   expect(file.exists).toBe(expected);
+});
+
+test('reads a stored file', async () => {
+  await deviceFileStore.writeFile('a.pdf', BYTES);
+
+  expect(await deviceFileStore.readFile('a.pdf')).toEqual(BYTES);
+});
+
+test('reads a missing file as null', async () => {
+  expect(await deviceFileStore.readFile('missing.pdf')).toBeNull();
+});
+
+test('replaces a longer temporary file with the same name', async () => {
+  await deviceFileStore.createTemporaryFile('a.csv', new Uint8Array(10));
+
+  const temporaryUri = await deviceFileStore.createTemporaryFile('a.csv', BYTES);
+
+  expect(await deviceFileStore.readTemporaryFile(temporaryUri)).toEqual(BYTES);
+});
+
+test('reads the bytes that were appended after the first chunk of a temporary file', async () => {
+  const temporaryUri = await deviceFileStore.createTemporaryFile(
+    'a.zip',
+    new Uint8Array(FILE_CHUNK_BYTE_COUNT),
+  );
+  await deviceFileStore.appendToTemporaryFile(temporaryUri, BYTES);
+
+  const bytes = await deviceFileStore.readTemporaryFile(temporaryUri);
+
+  expect(bytes.slice(FILE_CHUNK_BYTE_COUNT)).toEqual(BYTES);
 });
