@@ -1,4 +1,4 @@
-const TIME_SLICE_MS = 25;
+const TIME_SLICE_MS = 16;
 
 let sliceStartTime = 0;
 

@@ -55,7 +55,7 @@ function CountRow({
         </AppText>
       </View>
       <View style={styles.count}>
-        {isDecrease && <Icon name="arrow-down" size={14} color="dangerText" />}
+        {isDecrease && <Icon name="alert-circle-outline" size={14} color="dangerText" />}
         <AppText variant="section" color={isDecrease ? 'dangerText' : 'text'} isNumeric>
           {formatNumber(newCount)}
         </AppText>
@@ -104,5 +104,11 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   label: { flex: 1 },
-  count: { minWidth: '26%', flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end', gap: 2 },
+  count: {
+    minWidth: '26%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: SPACING.xs,
+  },
 });

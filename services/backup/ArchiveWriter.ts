@@ -13,7 +13,7 @@ import {
 } from './manifest';
 
 // fflate calculates the CRC in JavaScript, so the size of a slice determines how long the thread is blocked.
-const SLICE_BYTE_COUNT = 512 * 1024;
+const SLICE_BYTE_COUNT = 256 * 1024;
 
 /** Streams an uncompressed ZIP archive to an empty temporary file, so that only one entry is in memory. */
 export class ArchiveWriter {

@@ -4,6 +4,7 @@ import type { Database, Executor } from '@/database/Database';
 import { insertRows } from '@/database/insertRows';
 import { rebuildDerivedOrderData } from '@/database/repositories/orderedProducts';
 import { saveRestoreState } from '@/database/repositories/restoreState';
+import { runWithoutIndexes } from '@/database/repositories/runWithoutIndexes';
 import { documents } from '@/database/schema';
 import type { Settings } from '@/domain/settings';
 import { getFileExtension } from '@/utils/fileName';
@@ -25,7 +26,7 @@ import type { ValidatedBackup } from './validateBackup';
 import { deleteOrphanedFiles } from '../files/documentFiles';
 
 const INSERT_START_FRACTION = 0.1;
-const INSERT_END_FRACTION = 0.95;
+const INSERT_END_FRACTION = 0.85;
 
 async function replaceRows(
   executor: Executor,
@@ -46,7 +47,6 @@ async function replaceRows(
       countRows(rows.length);
     });
   }
-  await rebuildDerivedOrderData(executor);
 }
 
 /** Gives each restored document a new file path, so that no file of the old data is overwritten. */
@@ -90,7 +90,8 @@ export async function restoreBackup(
     await database.runTransaction(async (executor) => {
       const undoSummary = await summarizeData(executor, currentSettings, now);
       await saveUndoRows(executor);
-      await replaceRows(executor, backup, onProgress);
+      await runWithoutIndexes(executor, () => replaceRows(executor, backup, onProgress));
+      await rebuildDerivedOrderData(executor);
       await stageDocumentFiles(executor, services, backup, allocateFilePath);
       await saveRestoreState(executor, { pendingSettings: backup.settings, undoSummary });
     });

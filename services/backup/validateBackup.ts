@@ -14,11 +14,21 @@ import { openArchive, type Archive } from './openArchive';
 import { decodeSettings, SETTINGS_ENTRY_NAME } from './settingsCsv';
 import { BACKUP_TABLES } from './tables';
 
+const REFERENCED_TABLES = BACKUP_TABLES.flatMap(({ columns }) =>
+  columns.map((column) => column.referencedTable),
+);
+
+/** Holds only referenced tables, so that the keys of the largest tables are released early. */
 type KeysByTable = Map<SQLiteTable, Set<string>>;
 
 /** It holds no rows. Decoding them again during the restore takes far less memory than keeping them. */
 export interface ValidatedBackup extends Archive {
   settings: Settings;
+}
+
+/** A parsed cell can be a view of its whole chunk of text, which a set of keys must not keep in memory. */
+function copyKey(key: string): string {
+  return JSON.stringify(key);
 }
 
 /** Returns a function that checks the table's rows in order, and records their keys in `keysByTable`. */
@@ -27,7 +37,7 @@ function createRowValidator(
   keysByTable: KeysByTable,
 ): (cells: string[]) => void {
   const keys = new Set<string>();
-  keysByTable.set(table, keys);
+  if (REFERENCED_TABLES.includes(table)) keysByTable.set(table, keys);
 
   return (cells) => {
     // The header is row 1, and each earlier row has added one key.
@@ -38,12 +48,12 @@ function createRowValidator(
       if (column.pattern && !column.pattern.test(cell)) {
         throw new BackupRefusedError('invalidValue', { entryName, rowNumber, columnName: column.name });
       }
-      if (column.referencedTable && !keysByTable.get(column.referencedTable)?.has(cell)) {
+      if (column.referencedTable && !keysByTable.get(column.referencedTable)?.has(copyKey(cell))) {
         throw new BackupRefusedError('danglingReference', { entryName, rowNumber, columnName: column.name });
       }
     });
 
-    const key = getKey(cells);
+    const key = copyKey(getKey(cells));
     if (keys.has(key)) throw new BackupRefusedError('duplicateRow', { entryName, rowNumber });
     keys.add(key);
   };
