@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import { Sheet } from '@/components/sheets/Sheet';
 import { AppText } from '@/components/ui/AppText';
 import { Avatar } from '@/components/ui/Avatar';
-import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ProgressStatus } from '@/components/ui/ProgressStatus';
@@ -15,9 +14,9 @@ import { isBackupDue } from '@/domain/backupAdvice';
 import { useBackupAge } from '@/hooks/useBackupQueries';
 import { useDateFormatter } from '@/hooks/useLocale';
 import { useProgressStore } from '@/hooks/useProgressStore';
-import { BackupRefusedError } from '@/services/backup/BackupRefusedError';
 
-import { formatBackupAge, formatRefusal } from './backupText';
+import { FailureBanner } from './FailureBanner';
+import { formatBackupAge } from './formatBackupAge';
 import { useBackupExport } from './useBackupExport';
 
 function BackupStatus(): ReactNode {
@@ -62,17 +61,7 @@ export function BackupCard(): ReactNode {
       <AppText variant="secondary" color="textSecondary">
         {t('backup.contentHint')}
       </AppText>
-      {error && (
-        <Banner
-          tone="danger"
-          icon="alert-circle-outline"
-          message={
-            error instanceof BackupRefusedError
-              ? t('backup.notRestorable', { cause: formatRefusal(error, t) })
-              : t('backup.failed')
-          }
-        />
-      )}
+      <FailureBanner error={error} fallbackMessage={t('backup.failed')} refusalKey="backup.notRestorable" />
       <View style={styles.actions}>
         {isPending ? (
           <ProgressStatus label={t('backup.creating')} progress={progress} />

@@ -7,8 +7,8 @@ import { MenuRow } from '@/components/ui/MenuRow';
 import { SectionFooter, SectionHeader } from '@/components/ui/SectionHeader';
 import { useBackupAge } from '@/hooks/useBackupQueries';
 
-import { formatBackupAge } from './backupText';
 import { DeleteAllDataButton } from './DeleteAllDataButton';
+import { formatBackupAge } from './formatBackupAge';
 
 export function DataSettingsSection(): ReactNode {
   const { t } = useTranslation();

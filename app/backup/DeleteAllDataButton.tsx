@@ -8,8 +8,8 @@ import { RowGroup } from '@/components/ui/Card';
 import { PropertyRow } from '@/components/ui/PropertyRow';
 import { useBackupAge } from '@/hooks/useBackupQueries';
 
-import { formatBackupAge } from './backupText';
 import { FinalDeletionSheet } from './FinalDeletionSheet';
+import { formatBackupAge } from './formatBackupAge';
 
 export function DeleteAllDataButton(): ReactNode {
   const { t } = useTranslation();

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { Sheet } from '@/components/sheets/Sheet';
 import { AppText } from '@/components/ui/AppText';
-import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { RowGroup } from '@/components/ui/Card';
 import { SwitchRow } from '@/components/ui/SwitchRow';
@@ -11,6 +10,7 @@ import { useDatabase } from '@/contexts/DatabaseContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { deleteAllData } from '@/services/backup/replaceData';
 
+import { FailureBanner } from './FailureBanner';
 import { useDataReplacement } from './useDataReplacement';
 
 /** The second confirmation. Its switch prevents a double tap from passing both. */
@@ -19,7 +19,7 @@ export function FinalDeletionSheet({ onClose }: { onClose(): void }): ReactNode 
   const database = useDatabase();
   const services = useServices();
   const [isAcknowledged, setIsAcknowledged] = useState(false);
-  const { startReplacement, isPending, isError } = useDataReplacement(
+  const { startReplacement, isPending, error } = useDataReplacement(
     (currentSettings) => deleteAllData(database, services, currentSettings),
     'backup.deletion.done',
   );
@@ -53,7 +53,7 @@ export function FinalDeletionSheet({ onClose }: { onClose(): void }): ReactNode 
           onChange={setIsAcknowledged}
         />
       </RowGroup>
-      {isError && <Banner tone="danger" icon="alert-circle-outline" message={t('backup.deletion.failed')} />}
+      <FailureBanner error={error} fallbackMessage={t('backup.deletion.failed')} />
     </Sheet>
   );
 }

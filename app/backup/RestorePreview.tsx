@@ -21,6 +21,7 @@ import { useProgressStore } from '@/hooks/useProgressStore';
 import { restoreBackup } from '@/services/backup/restoreBackup';
 import type { ValidatedBackup } from '@/services/backup/validateBackup';
 
+import { FailureBanner } from './FailureBanner';
 import { RecordCountTable } from './RecordCountTable';
 import type { RestoreSource } from './routes';
 import { useDataReplacement } from './useDataReplacement';
@@ -42,7 +43,7 @@ export function RestorePreview({
   const backupDate = useDateFormatter().formatDateTime(backup.manifest.createdAt);
   const hasUndoCopy = Boolean(useRestoreStateQuery().data?.undoSummary);
   const [isConfirming, setIsConfirming] = useState(false);
-  const { startReplacement, isPending, isError } = useDataReplacement(
+  const { startReplacement, isPending, error } = useDataReplacement(
     (currentSettings) =>
       restoreBackup(database, services, backup, {
         currentSettings,
@@ -74,8 +75,8 @@ export function RestorePreview({
       }
     >
       {/* The key returns the content to its top, where the error is. */}
-      <ScrollContent key={String(isError)}>
-        {isError && <Banner tone="danger" icon="alert-circle-outline" message={t('backup.restoreFailed')} />}
+      <ScrollContent key={String(error !== null)}>
+        <FailureBanner error={error} fallbackMessage={t('backup.restoreFailed')} />
         <Card style={styles.summary}>
           <Avatar icon="shield-checkmark-outline" tone="success" />
           <View accessible style={styles.summaryText}>

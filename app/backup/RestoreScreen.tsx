@@ -5,19 +5,17 @@ import { useTranslation } from 'react-i18next';
 import { ScreenLayout } from '@/components/layout/ScreenLayout';
 import { ScrollContent } from '@/components/layout/ScrollContent';
 import { StateMessage } from '@/components/layout/StateMessage';
-import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { RowGroup } from '@/components/ui/Card';
 import { ProgressStatus } from '@/components/ui/ProgressStatus';
 import { useDatabase } from '@/contexts/DatabaseContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { useProgressStore } from '@/hooks/useProgressStore';
-import { BackupRefusedError } from '@/services/backup/BackupRefusedError';
 import { readRowCounts } from '@/services/backup/createBackup';
 import { pickBackup } from '@/services/backup/pickBackup';
 import { openUndoCopy } from '@/services/backup/undoCopy';
 
-import { formatRefusal } from './backupText';
+import { FailureBanner } from './FailureBanner';
 import { RestorePreview, type RestoreComparison } from './RestorePreview';
 import { useBusyGuard } from './useBusyGuard';
 import type { ScreenProps } from '../navigation/types';
@@ -60,17 +58,7 @@ export function RestoreScreen({ route }: ScreenProps<'Restore'>): ReactNode {
       }
     >
       <ScrollContent>
-        {error && (
-          <Banner
-            tone="danger"
-            icon="alert-circle-outline"
-            message={
-              error instanceof BackupRefusedError
-                ? t('backup.refused', { cause: formatRefusal(error, t) })
-                : t('common.readFailed')
-            }
-          />
-        )}
+        <FailureBanner error={error} fallbackMessage={t('common.readFailed')} />
         <RowGroup>
           <StateMessage
             icon={source === 'file' ? 'download-outline' : 'arrow-undo-outline'}

@@ -17,7 +17,7 @@ const MUTATION_KEY = ['dataReplacement'];
 interface DataReplacement {
   startReplacement(): void;
   isPending: boolean;
-  isError: boolean;
+  error: Error | null;
 }
 
 /** Runs a restore or "Delete all data". On success it restarts navigation, so no screen keeps a replaced record. */
@@ -30,7 +30,7 @@ export function useDataReplacement(
   const queryClient = useQueryClient();
   const { replaceSettings } = useSettings();
   const { showSuccess } = useToast();
-  const { mutate, isPending, isSuccess, isError } = useMutation({
+  const { mutate, isPending, isSuccess, error } = useMutation({
     mutationKey: MUTATION_KEY,
     mutationFn: () => replaceSettings(replaceData),
     // `replaceData` retains the whole archive.
@@ -58,6 +58,6 @@ export function useDataReplacement(
       mutate();
     },
     isPending,
-    isError,
+    error,
   };
 }

@@ -80,8 +80,9 @@ test('each special fragment, the empty string and null return exactly as a whole
 });
 
 test('product codes that differ only in an escaped character stay distinct', async () => {
-  for (const code of ['=1', "'=1", 'a\\nb', 'a\nb', '0012', '12'])
+  for (const code of ['=1', "'=1", 'a\\nb', 'a\nb', '0012', '12']) {
     await saveTestProduct(source.database, { code });
+  }
 
   await expectExactRoundTrip(source);
 });
@@ -97,6 +98,24 @@ test('a value longer than a decoding chunk returns', async () => {
   await saveTestCustomer(source.database);
 
   await expectExactRoundTrip(source);
+});
+
+test('long quoted values that cross the chunks of the CSV parser return', async () => {
+  for (let repeatCount = 3990; repeatCount < 4000; repeatCount += 1) {
+    await saveTestCustomer(source.database, { notes: 'a",\n\\'.repeat(repeatCount) });
+  }
+
+  await expectExactRoundTrip(source);
+});
+
+test('a restore leaves every index and trigger in place', async () => {
+  const schemaQuery = 'SELECT name, sql FROM sqlite_schema ORDER BY name';
+
+  const target = await restoreOnNewDevice(await backUpDevice(source));
+
+  expect(await target.connection.executeQuery(schemaQuery, [])).toEqual(
+    await source.connection.executeQuery(schemaQuery, []),
+  );
 });
 
 test('an .xlsx document, which is itself a ZIP archive, returns with identical bytes', async () => {
