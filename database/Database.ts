@@ -48,6 +48,7 @@ export async function openDatabase(connection: SqlConnection): Promise<Database>
     PRAGMA journal_mode = WAL;
     PRAGMA synchronous = FULL;
     PRAGMA foreign_keys = ON;
+    PRAGMA temp_store = MEMORY;
     PRAGMA cache_size = -32000;
   `);
   await migrateDatabase(connection);

@@ -1,6 +1,13 @@
-import { useIsFocused } from '@react-navigation/native';
-import { hashKey, keepPreviousData, useQuery, type QueryKey } from '@tanstack/react-query';
-import { useId, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import {
+  hashKey,
+  keepPreviousData,
+  queryOptions,
+  useQuery,
+  useQueryClient,
+  type QueryKey,
+} from '@tanstack/react-query';
+import { useEffect, useEffectEvent, useId, useState } from 'react';
 
 import { PAGE_SIZE } from '@/constants/limits';
 import { DATABASE_QUERY_KEY, useDatabase } from '@/contexts/DatabaseContext';
@@ -31,12 +38,22 @@ type Read<Data> = (executor: Executor) => Promise<Data>;
  */
 export function useDatabaseQuery<Data>(key: QueryKey, read: Read<Data>): QueryState<Data> {
   const database = useDatabase();
-  const { data, isError, refetch } = useQuery({
+  const navigation = useNavigation();
+  const queryClient = useQueryClient();
+  const options = queryOptions({
     queryKey: [DATABASE_QUERY_KEY, ...key],
     queryFn: ({ signal }) => database.runRead(read, signal),
-    placeholderData: keepPreviousData,
-    subscribed: useIsFocused(),
   });
+  const { data, isError, refetch } = useQuery({
+    ...options,
+    placeholderData: keepPreviousData,
+    // useIsFocused would re-render the screen that is being left, which delays the one being opened.
+    enabled: () => navigation.isFocused(),
+  });
+
+  const fetchIfStale = useEffectEvent(() => queryClient.prefetchQuery(options));
+  useEffect(() => navigation.addListener('focus', () => fetchIfStale()), [navigation]);
+
   return { data, isError, refetch: () => refetch() };
 }
 
