@@ -7,8 +7,9 @@ function findChromium(): string {
   const executablePath =
     process.env.CHROMIUM_PATH ??
     CHROMIUM_COMMANDS.map((command) => which.sync(command, { nothrow: true })).find(Boolean);
-  if (!executablePath)
+  if (!executablePath) {
     throw new Error(`None of ${CHROMIUM_COMMANDS.join(', ')} is on PATH; set CHROMIUM_PATH`);
+  }
   return executablePath;
 }
 
@@ -30,6 +31,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'browser', testDir: 'test/browser' },
+    { name: 'timing', testDir: 'dev/benchmark/screens' },
     { name: 'screenshots', testDir: 'dev/screenshots', use: { deviceScaleFactor: 2 } },
   ],
   webServer: { command: `sirv dev/dist --host 127.0.0.1 --port ${port} --quiet`, port },
