@@ -5,11 +5,15 @@ import { useStandInLog } from './stand-ins/standInLog';
 
 const MAX_PHONE_WIDTH = 430;
 
+// react-native-web colours the thumb of an active switch teal, which neither phone does.
+const SWITCH_THUMB_CSS = 'div:has(+ input[role=switch]) { background-color: #FFFFFF !important; }';
+
 /** Keeps the app phone-width in a desktop window, and shows what the last stand-in did. */
 export function PreviewFrame({ children }: PropsWithChildren): ReactNode {
   const message = useStandInLog((state) => state.message);
   return (
     <View style={styles.page}>
+      <style>{SWITCH_THUMB_CSS}</style>
       <View style={styles.phone}>
         {children}
         {message !== null && (

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Avatar } from '@/components/ui/Avatar';
@@ -9,9 +9,7 @@ import { Card } from '@/components/ui/Card';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Touchable } from '@/components/ui/Touchable';
 import { SPACING } from '@/constants/tokens';
-
-// Below this width, divided by the font scale, four labels do not fit in a row.
-const MIN_FOUR_COLUMN_WIDTH = 360;
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 
 const SHORTCUTS = [
   { route: 'SalesProgress', icon: 'trending-up-outline', labelKey: 'progress' },
@@ -27,8 +25,7 @@ const SHORTCUTS = [
 export function ShortcutGrid(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { width, fontScale } = useWindowDimensions();
-  const columnCount = width / fontScale < MIN_FOUR_COLUMN_WIDTH ? 3 : 4;
+  const columnCount = useIsNarrowLayout() ? 3 : 4;
 
   return (
     <>

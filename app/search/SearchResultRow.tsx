@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityRow } from '@/components/activities/ActivityRow';
 import { CustomerRow } from '@/components/customers/CustomerRow';
 import { CustomerStatusBadge } from '@/components/customers/CustomerStatus';
+import { describeDocument } from '@/components/handbook/describeDocument';
 import { KnowledgeRow } from '@/components/knowledge/KnowledgeRow';
 import { OrderRow } from '@/components/orders/OrderRow';
 import { TaskRow } from '@/components/tasks/TaskRow';
@@ -15,7 +16,6 @@ import type { MatchedCustomer } from '@/database/repositories/customerSearch';
 import type { DocumentSummary } from '@/database/repositories/documents';
 import type { SearchResult } from '@/database/repositories/globalSearch';
 import { isImageType } from '@/domain/document';
-import { joinDetails } from '@/utils/text';
 
 /** The subtitle is the field that matched, or the address when the name matched. */
 function MatchedCustomerRow({
@@ -50,10 +50,7 @@ function MatchedCustomerRow({
 function DocumentRow({ document, searchText }: { document: DocumentSummary; searchText: string }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const subtitle = joinDetails([
-    t(`handbook.categories.${document.category}`),
-    document.isCustomerDeleted ? t('customers.deletedCustomer') : document.customerName,
-  ]);
+  const subtitle = describeDocument(document, t);
   return (
     <ListRow
       leading={<Avatar icon={isImageType(document.mimeType) ? 'image-outline' : 'document-text-outline'} />}

@@ -7,8 +7,8 @@ import { CARD_SHADOW, RADIUS, SPACING } from '@/constants/tokens';
 import type { DocumentSummary } from '@/database/repositories/documents';
 import { useFileUriQuery } from '@/hooks/useDocumentQueries';
 import { useThemeColors } from '@/hooks/useThemeColors';
-import { joinDetails } from '@/utils/text';
 
+import { describeDocument } from './describeDocument';
 import { FileThumbnail } from './FileThumbnail';
 import { AppText } from '../ui/AppText';
 import { HighlightedText } from '../ui/HighlightedText';
@@ -24,10 +24,7 @@ export function DocumentCard({ document, searchText = '' }: DocumentCardProps): 
   const navigation = useNavigation();
   const colors = useThemeColors();
   const uri = useFileUriQuery(document.filePath).data;
-  const subtitle = joinDetails([
-    t(`handbook.categories.${document.category}`),
-    document.isCustomerDeleted ? t('customers.deletedCustomer') : document.customerName,
-  ]);
+  const subtitle = describeDocument(document, t);
 
   return (
     <Touchable

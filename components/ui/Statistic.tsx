@@ -39,7 +39,7 @@ export function StatisticTile({ onPress, ...statistic }: StatisticProps & { onPr
   return onPress ? <Touchable onPress={onPress} {...tileProps} /> : <View accessible {...tileProps} />;
 }
 
-/** Lays out statistics or tiles in a row that wraps when the figures are long. */
+/** Gives tiles equal widths, and wraps plain statistics when their figures are long. */
 export function StatisticRow({ children }: PropsWithChildren): ReactNode {
   return <View style={styles.row}>{children}</View>;
 }
@@ -47,8 +47,7 @@ export function StatisticRow({ children }: PropsWithChildren): ReactNode {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: SPACING.sm },
   tile: {
-    flexGrow: 1,
-    minWidth: '22%',
+    flex: 1,
     borderRadius: RADIUS.card,
     paddingVertical: 10,
     paddingLeft: 10,

@@ -41,7 +41,7 @@ export async function findProduct(executor: Executor, code: string): Promise<Pro
 }
 
 /** Adds any number of products to the master. Rejects if a code is repeated or already registered. */
-export async function insertProducts(executor: Executor, inputs: ProductInput[]): Promise<void> {
+async function insertProducts(executor: Executor, inputs: ProductInput[]): Promise<void> {
   const rows = inputs.map(buildProductRow);
   await insertRows(executor, products, rows);
   await refreshLastUsedAt(
