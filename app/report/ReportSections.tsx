@@ -17,6 +17,7 @@ import { useDateFormatter } from '@/hooks/useLocale';
 import { countDaysBetween, toIsoDate } from '@/utils/isoDate';
 import { formatNumber } from '@/utils/numberFormat';
 
+import { CollapsedRows } from './CollapsedRows';
 import { PeriodProgressCard } from './ReportFigures';
 
 function ActivitySection({ report: { date, activities } }: { report: DailyReport }): ReactNode {
@@ -42,11 +43,11 @@ function ActivitySection({ report: { date, activities } }: { report: DailyReport
           <AppText color="textSecondary">{t('report.noActivities')}</AppText>
         </Card>
       ) : (
-        <RowGroup>
+        <CollapsedRows>
           {activities.map((activity) => (
             <ActivityRow key={activity.id} activity={activity} showsCustomer showsFullContent isDateHidden />
           ))}
-        </RowGroup>
+        </CollapsedRows>
       )}
     </>
   );
@@ -58,7 +59,7 @@ function RowSection({ title, children }: { title: string; children: ReactElement
   return (
     <>
       <SectionHeader title={title} count={children.length} />
-      <RowGroup>{children}</RowGroup>
+      <CollapsedRows>{children}</CollapsedRows>
     </>
   );
 }
@@ -94,7 +95,7 @@ function NextVisitSection({ date, customers, totalCount }: NextVisits): ReactNod
 export const ReportSections = memo(function ReportSections({ report }: { report: DailyReport }): ReactNode {
   const { t } = useTranslation();
   return (
-    <View>
+    <View key={report.date}>
       <ActivitySection report={report} />
       {ORDER_KINDS.map((kind) => (
         <RowSection key={kind} title={t(`report.sections.${kind}`)}>
