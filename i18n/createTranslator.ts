@@ -1,6 +1,7 @@
 import { createInstance, type i18n as Translator } from 'i18next';
 
 import { LANGUAGES, type Language } from '@/constants/languages';
+import { formatNumber } from '@/utils/numberFormat';
 
 import { en } from './en';
 import { ja } from './ja';
@@ -27,5 +28,7 @@ export function createTranslator(language: Language): Translator {
     // React Native renders strings as text, never as markup.
     interpolation: { escapeValue: false },
   });
+  // The built-in `number` format uses the language's Intl locale, whose output differs between platforms.
+  translator.services.formatter?.add('number', formatNumber);
   return translator;
 }

@@ -58,7 +58,7 @@ export function ActionListsScreen({ navigation }: ScreenProps<'ActionLists'>): R
         emptyState={{
           icon: 'list-outline',
           message: t('actionLists.empty'),
-          action: { label: t('actionLists.template.new'), onPress: openNewTemplate },
+          action: { label: t('actionLists.template.addFirst'), onPress: openNewTemplate },
         }}
       />
     </ScreenLayout>

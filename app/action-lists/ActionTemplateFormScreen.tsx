@@ -68,7 +68,7 @@ function ActionTemplateForm({
 
   return (
     <FormLayout
-      title={isNew ? t('actionLists.template.new') : t('actionLists.template.edit')}
+      title={isNew ? t('actionLists.template.add') : t('actionLists.template.edit')}
       form={form}
       draftKey={`actionTemplate:${templateId ?? 'new'}`}
       onSubmit={(input) => saveMutation.mutateAsync({ ...input, id: templateId })}

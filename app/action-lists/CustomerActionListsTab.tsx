@@ -50,7 +50,7 @@ export function CustomerActionListsTab({ customerId, header }: CustomerTabProps)
       emptyState={{
         icon: 'list-outline',
         message: t('actionLists.emptyForCustomer'),
-        secondaryAction: {
+        action: {
           label: t('actionLists.openLists'),
           onPress: () => navigation.navigate('ActionLists'),
         },

@@ -89,6 +89,7 @@ export function TemplateCustomersField({ control }: { control: Control<ActionTem
       {/* The picker covers the rows, which would otherwise render again on each selection. */}
       {isPickerOpen ? (
         <CustomerPickerSheet
+          isMultiSelect
           title={t('actionLists.template.chooseCustomers')}
           selectedIds={customerIds}
           onSelect={({ id }) => toggleCustomer(id)}

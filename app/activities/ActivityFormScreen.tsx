@@ -81,11 +81,11 @@ function ActivityForm({
     // The toast outlives this screen. A push never reuses a form that has been opened in the meantime.
     const nextActions: LabeledAction[] = [
       {
-        label: t('customers.addTaskLabel'),
+        label: t('tasks.add'),
         onPress: () => navigation.dispatch(StackActions.push('TaskForm', { customerId })),
       },
       {
-        label: t('customers.addOrderLabel'),
+        label: t('orders.add'),
         onPress: () => navigation.dispatch(StackActions.push('OrderForm', { customerId })),
       },
     ];

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { CustomerAvatar, CustomerStatusBadge } from '@/components/customers/CustomerStatus';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
+import { RecordHeading } from '@/components/ui/RecordHeading';
 import { SPACING } from '@/constants/tokens';
 import type { Customer } from '@/database/schema';
 import { useContactActions } from '@/hooks/useContactActions';
@@ -29,9 +30,7 @@ export function CustomerContactHeader({ customer }: { customer: Customer }): Rea
             </AppText>
           )}
           <View style={styles.nameLine}>
-            <AppText role="heading" variant="recordName" selectable style={styles.name}>
-              {customer.name}
-            </AppText>
+            <RecordHeading title={customer.name} style={styles.name} />
             <CustomerStatusBadge status={customer.status} />
           </View>
           {customer.address !== null && (

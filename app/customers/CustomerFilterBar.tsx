@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SearchField } from '@/components/forms/SearchField';
-import { Chip, ChipScroller } from '@/components/ui/Chip';
+import { RadioFilterBar } from '@/components/ui/RadioFilterBar';
 import type { CustomerCounts, CustomerFilter } from '@/database/repositories/customerLists';
 import { CUSTOMER_STATUSES } from '@/domain/customer';
 import { formatNumber } from '@/utils/numberFormat';
@@ -22,21 +22,14 @@ export function CustomerFilterBar({ filter, counts, onChange }: CustomerFilterBa
         value={filter.searchText}
         onChangeText={(searchText) => onChange({ ...filter, searchText })}
       />
-      <ChipScroller>
-        {[null, ...CUSTOMER_STATUSES].map((status) => (
-          <Chip
-            key={status ?? 'all'}
-            role="radio"
-            label={
-              status === null
-                ? t('common.all')
-                : `${t(`customers.statuses.${status}`)} ${formatNumber(counts?.[status] ?? 0)}`
-            }
-            isSelected={filter.status === status}
-            onPress={() => onChange({ ...filter, status })}
-          />
-        ))}
-      </ChipScroller>
+      <RadioFilterBar
+        options={CUSTOMER_STATUSES.map((status) => ({
+          value: status,
+          label: `${t(`customers.statuses.${status}`)} ${formatNumber(counts?.[status] ?? 0)}`,
+        }))}
+        selectedValue={filter.status}
+        onSelect={(status) => onChange({ ...filter, status })}
+      />
     </>
   );
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { CustomerRow } from '@/components/customers/CustomerRow';
 import { CustomerStatusBadge } from '@/components/customers/CustomerStatus';
 import { AppText } from '@/components/ui/AppText';
+import { preventWordWrap } from '@/components/ui/preventWordWrap';
 import { useToday } from '@/contexts/TodayContext';
 import type { CustomerSummary } from '@/database/repositories/customerLists';
 import { useDateFormatter } from '@/hooks/useLocale';
@@ -14,16 +15,16 @@ function NextPlanText({ nextVisitDate }: { nextVisitDate: IsoDate | null }): Rea
   const today = useToday();
   const { formatShortDate } = useDateFormatter();
 
-  if (nextVisitDate === null) return t('customers.row.noPlan');
+  if (nextVisitDate === null) return preventWordWrap(t('customers.row.noPlan'));
   const date = formatShortDate(nextVisitDate);
-  if (nextVisitDate > today) return t('customers.row.nextVisit', { date });
+  if (nextVisitDate > today) return preventWordWrap(t('customers.row.nextVisit', { date }));
   return nextVisitDate === today ? (
     <AppText variant="label" color="primaryText">
-      {t('customers.row.nextVisitToday')}
+      {preventWordWrap(t('customers.row.nextVisitToday'))}
     </AppText>
   ) : (
     <AppText variant="secondary" color="dangerText">
-      {t('customers.row.overdueVisit', { date })}
+      {preventWordWrap(t('customers.row.overdueVisit', { date }))}
     </AppText>
   );
 }

@@ -6,8 +6,8 @@ import { StyleSheet, View } from 'react-native';
 import { RecordBoundary } from '@/components/layout/RecordBoundary';
 import { ScreenLayout } from '@/components/layout/ScreenLayout';
 import { Button } from '@/components/ui/Button';
+import { HeaderEditButton } from '@/components/ui/HeaderEditButton';
 import { SubTabBar } from '@/components/ui/SubTabBar';
-import { TextButton } from '@/components/ui/TextButton';
 import { SPACING } from '@/constants/tokens';
 import type { CustomerOverview } from '@/database/repositories/customerOverview';
 import { useCustomerOverviewQuery } from '@/hooks/useCustomerQueries';
@@ -43,7 +43,7 @@ function CreateButtons({ customerId }: { customerId: string }): ReactNode {
         variant="tonal"
         icon="add"
         label={t('customers.addTask')}
-        aria-label={t('customers.addTaskLabel')}
+        aria-label={t('tasks.add')}
         onPress={() => navigation.navigate('TaskForm', { customerId })}
         style={styles.secondaryButton}
       />
@@ -51,7 +51,7 @@ function CreateButtons({ customerId }: { customerId: string }): ReactNode {
         variant="tonal"
         icon="add"
         label={t('customers.addOrder')}
-        aria-label={t('customers.addOrderLabel')}
+        aria-label={t('orders.add')}
         onPress={() => navigation.navigate('OrderForm', { customerId })}
         style={styles.secondaryButton}
       />
@@ -78,9 +78,7 @@ function CustomerProfile({ overview }: { overview: CustomerOverview }): ReactNod
       headerActions={
         <>
           <DeleteCustomerButton customer={customer} />
-          <TextButton
-            variant="section"
-            label={t('common.edit')}
+          <HeaderEditButton
             onPress={() => navigation.navigate('CustomerForm', { customerId: customer.id })}
           />
         </>

@@ -10,8 +10,8 @@ import { RecordBoundary } from '@/components/layout/RecordBoundary';
 import { ScreenLayout } from '@/components/layout/ScreenLayout';
 import { StateMessage } from '@/components/layout/StateMessage';
 import { Button } from '@/components/ui/Button';
+import { HeaderEditButton } from '@/components/ui/HeaderEditButton';
 import { IconButton } from '@/components/ui/IconButton';
-import { TextButton } from '@/components/ui/TextButton';
 import { useServices } from '@/contexts/ServicesContext';
 import type { DocumentSummary } from '@/database/repositories/documents';
 import { useDocumentQuery, useFileUriQuery } from '@/hooks/useDocumentQueries';
@@ -46,9 +46,7 @@ function DocumentDetail({ document }: { document: DocumentSummary }): ReactNode 
       headerActions={
         <>
           <IconButton icon="trash-outline" {...deleteAction} />
-          <TextButton
-            variant="section"
-            label={t('common.edit')}
+          <HeaderEditButton
             onPress={() => navigation.navigate('EditDocument', { documentId: document.id })}
           />
         </>

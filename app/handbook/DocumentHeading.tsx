@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { Badge } from '@/components/ui/Badge';
 import { Chip } from '@/components/ui/Chip';
+import { RecordHeading } from '@/components/ui/RecordHeading';
 import { MIN_TOUCH_SIZE, SPACING } from '@/constants/tokens';
 import type { DocumentSummary } from '@/database/repositories/documents';
 import { useDateFormatter } from '@/hooks/useLocale';
@@ -19,11 +19,11 @@ export function DocumentHeading({ document }: { document: DocumentSummary }): Re
 
   return (
     <View style={styles.heading}>
-      <AppText role="heading" variant="recordName" numberOfLines={3} selectable>
-        {document.title}
-      </AppText>
+      <RecordHeading title={document.title} numberOfLines={3} />
       <View style={styles.metadata}>
-        <Badge tone="primary" label={t(`handbook.categories.${document.category}`)} />
+        <AppText variant="label" color="primaryText">
+          {t(`handbook.categories.${document.category}`)}
+        </AppText>
         <AppText variant="caption" color="textSecondary" style={styles.date}>
           {joinDetails([
             t('handbook.addedOn', { date: formatDate(document.createdAt) }),

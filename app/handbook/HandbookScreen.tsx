@@ -4,11 +4,11 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { ProgressBar } from '@/components/charts/ProgressBar';
 import { SearchField } from '@/components/forms/SearchField';
-import { CategoryChips } from '@/components/handbook/CategoryChips';
 import { DocumentGrid } from '@/components/handbook/DocumentGrid';
 import { ScreenLayout } from '@/components/layout/ScreenLayout';
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
+import { RadioFilterBar } from '@/components/ui/RadioFilterBar';
 import { MAX_DOCUMENT_COUNT } from '@/constants/limits';
 import { MIN_TOUCH_SIZE, SPACING } from '@/constants/tokens';
 import type { DocumentFilter } from '@/database/repositories/documents';
@@ -63,7 +63,7 @@ export function HandbookScreen(): ReactNode {
           value={filter.searchText}
           onChangeText={(searchText) => setFilter({ ...filter, searchText })}
         />
-        <CategoryChips
+        <RadioFilterBar
           options={DOCUMENT_CATEGORIES.map((value) => ({ value, label: t(`handbook.categories.${value}`) }))}
           selectedValue={filter.category}
           onSelect={(category) => setFilter({ ...filter, category })}

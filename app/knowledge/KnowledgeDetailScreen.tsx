@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { KnowledgeMetadata } from '@/components/knowledge/KnowledgeMetadata';
 import { RecordBoundary } from '@/components/layout/RecordBoundary';
@@ -10,8 +10,9 @@ import { ScrollContent } from '@/components/layout/ScrollContent';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { HeaderEditButton } from '@/components/ui/HeaderEditButton';
 import { IconButton } from '@/components/ui/IconButton';
-import { TextButton } from '@/components/ui/TextButton';
+import { RecordHeading } from '@/components/ui/RecordHeading';
 import { deleteKnowledgeEntry, restoreKnowledgeEntry } from '@/database/repositories/knowledgeEntries';
 import type { KnowledgeEntry } from '@/database/schema';
 import { useCopyText } from '@/hooks/useCopyText';
@@ -44,11 +45,7 @@ function KnowledgeDetail({ entry }: { entry: KnowledgeEntry }): ReactNode {
             disabled={deleteMutation.isPending}
             onPress={() => deleteMutation.mutate(entry.id)}
           />
-          <TextButton
-            variant="section"
-            label={t('common.edit')}
-            onPress={() => navigation.navigate('KnowledgeForm', { entryId: entry.id })}
-          />
+          <HeaderEditButton onPress={() => navigation.navigate('KnowledgeForm', { entryId: entry.id })} />
         </>
       }
       footer={
@@ -57,16 +54,14 @@ function KnowledgeDetail({ entry }: { entry: KnowledgeEntry }): ReactNode {
             icon="copy-outline"
             label={t('knowledge.copyBody')}
             onPress={() => copyText(entry.body, t('knowledge.copied'))}
-            style={styles.copyButton}
+            isFlexible
           />
         )
       }
     >
       <ScrollContent>
         <View>
-          <AppText role="heading" variant="recordName" selectable>
-            {entry.title}
-          </AppText>
+          <RecordHeading title={entry.title} />
           <KnowledgeMetadata entry={entry} />
         </View>
         <Card>
@@ -85,7 +80,3 @@ export function KnowledgeDetailScreen({ route }: ScreenProps<'KnowledgeDetail'>)
   const query = useKnowledgeEntryQuery(route.params.entryId);
   return <RecordBoundary query={query}>{(entry) => <KnowledgeDetail entry={entry} />}</RecordBoundary>;
 }
-
-const styles = StyleSheet.create({
-  copyButton: { flex: 1 },
-});

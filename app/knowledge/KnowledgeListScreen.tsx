@@ -2,12 +2,12 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SearchField } from '@/components/forms/SearchField';
-import { CategoryChips } from '@/components/handbook/CategoryChips';
 import { KnowledgeRow } from '@/components/knowledge/KnowledgeRow';
 import { toSingleSection } from '@/components/layout/listItems';
 import { ListLayout } from '@/components/layout/ListLayout';
 import { ScreenLayout } from '@/components/layout/ScreenLayout';
 import { IconButton } from '@/components/ui/IconButton';
+import { RadioFilterBar } from '@/components/ui/RadioFilterBar';
 import type { KnowledgeFilter } from '@/database/repositories/knowledgeEntries';
 import { useKnowledgeCategoriesQuery, useKnowledgeSearchQuery } from '@/hooks/useKnowledgeQueries';
 import type { LabeledAction } from '@/hooks/useToast';
@@ -43,7 +43,7 @@ export function KnowledgeListScreen({ navigation }: ScreenProps<'Knowledge'>): R
               onChangeText={(text) => setFilter({ searchText: text, category })}
             />
             {categories.length > 0 && (
-              <CategoryChips
+              <RadioFilterBar
                 options={categories.map((name) => ({ value: name, label: name }))}
                 selectedValue={category}
                 onSelect={(name) => setFilter({ searchText, category: name })}

@@ -14,12 +14,12 @@ import { Avatar } from '@/components/ui/Avatar';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { RowGroup } from '@/components/ui/Card';
+import { HeaderEditButton } from '@/components/ui/HeaderEditButton';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { PropertyRow } from '@/components/ui/PropertyRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import { TextButton } from '@/components/ui/TextButton';
 import { SPACING } from '@/constants/tokens';
 import { deleteOrder, restoreOrder, type OrderWithLines } from '@/database/repositories/orders';
 import { getSignedTotal } from '@/domain/order';
@@ -48,11 +48,7 @@ function OrderHeaderActions({ order }: { order: OrderWithLines }): ReactNode {
         disabled={deleteMutation.isPending || deleteMutation.isSuccess}
         onPress={() => deleteMutation.mutate(order.id)}
       />
-      <TextButton
-        variant="section"
-        label={t('common.edit')}
-        onPress={() => navigation.navigate('OrderForm', { orderId: order.id })}
-      />
+      <HeaderEditButton onPress={() => navigation.navigate('OrderForm', { orderId: order.id })} />
     </>
   );
 }

@@ -25,7 +25,7 @@ export function SavedOrderLine({ line }: { line: OrderLine }): ReactNode {
         <AppText variant="secondary" color="textSecondary">
           {joinDetails([line.productCode, calculationText])}
         </AppText>
-        <AmountText amount={line.amount} />
+        <AmountText amount={line.amount} style={styles.amount} />
       </SplitRow>
       {line.description !== null && <AppText variant="secondary">{line.description}</AppText>}
       <MasterStatus
@@ -39,4 +39,5 @@ export function SavedOrderLine({ line }: { line: OrderLine }): ReactNode {
 
 const styles = StyleSheet.create({
   line: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  amount: { marginLeft: 'auto' },
 });

@@ -17,7 +17,7 @@ import { addIsoDays } from '@/utils/isoDate';
 
 import { CommentField } from './CommentField';
 import { ReportActions } from './ReportActions';
-import { DayTotalTiles } from './ReportFigures';
+import { DayTotalsCard } from './ReportFigures';
 import { ReportSections } from './ReportSections';
 import { useCommentEditor } from './useCommentEditor';
 import type { ScreenProps } from '../navigation/types';
@@ -43,7 +43,7 @@ export function DailyReportScreen({ route }: ScreenProps<'DailyReport'>): ReactN
       headerActions={
         <IconButton
           icon="calendar-outline"
-          label={t('report.pickDate')}
+          label={t('common.pickDate')}
           onPress={() => setIsPickerOpen(true)}
         />
       }
@@ -62,7 +62,7 @@ export function DailyReportScreen({ route }: ScreenProps<'DailyReport'>): ReactN
         <RecordBoundary query={query}>
           {(data) => (
             <>
-              <DayTotalTiles report={data.report} />
+              <DayTotalsCard report={data.report} />
               <CommentField
                 key={data.report.date}
                 comment={getComment(data)}
@@ -83,7 +83,7 @@ export function DailyReportScreen({ route }: ScreenProps<'DailyReport'>): ReactN
       </FormScrollView>
       {isPickerOpen && (
         <DatePickerSheet
-          title={t('report.pickDate')}
+          title={t('common.pickDate')}
           mode="date"
           initialValue={date}
           onSelect={setDate}

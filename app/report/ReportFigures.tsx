@@ -8,24 +8,35 @@ import { describeRemainingAmount } from '@/components/sales/salesText';
 import { SplitRow } from '@/components/sales/SplitRow';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
-import { StatisticRow, StatisticTile } from '@/components/ui/Statistic';
+import { Statistic, StatisticRow } from '@/components/ui/Statistic';
 import { SPACING } from '@/constants/tokens';
 import type { DailyReport } from '@/database/repositories/dailyReport';
 import { useDateFormatter } from '@/hooks/useLocale';
 import { formatNumber, formatPercentage, formatYen } from '@/utils/numberFormat';
 
-export function DayTotalTiles({ report: { activities, daySales } }: { report: DailyReport }): ReactNode {
+export function DayTotalsCard({ report: { activities, daySales } }: { report: DailyReport }): ReactNode {
   const { t } = useTranslation();
   return (
-    <StatisticRow>
-      <StatisticTile label={t('report.activityCount')} value={formatNumber(activities.length)} />
-      <StatisticTile label={t('report.sections.sale')} value={formatNumber(daySales.saleCount)} />
-      <StatisticTile
-        label={t('progress.netSales')}
-        value={formatYen(daySales.netSales)}
-        color={daySales.netSales < 0 ? 'dangerText' : 'primaryText'}
-      />
-    </StatisticRow>
+    <Card style={styles.totals}>
+      <StatisticRow>
+        <Statistic
+          variant="statistic"
+          label={t('report.activityCount')}
+          value={formatNumber(activities.length)}
+        />
+        <Statistic
+          variant="statistic"
+          label={t('report.sections.sale')}
+          value={formatNumber(daySales.saleCount)}
+        />
+        <Statistic
+          variant="statistic"
+          label={t('progress.netSales')}
+          value={formatYen(daySales.netSales)}
+          color={daySales.netSales < 0 ? 'dangerText' : 'primaryText'}
+        />
+      </StatisticRow>
+    </Card>
   );
 }
 
@@ -67,5 +78,6 @@ export function PeriodProgressCard({ report }: { report: DailyReport }): ReactNo
 }
 
 const styles = StyleSheet.create({
+  totals: { paddingVertical: SPACING.md },
   card: { gap: SPACING.sm },
 });

@@ -15,7 +15,6 @@ import type { DailyReport, NextVisits } from '@/database/repositories/dailyRepor
 import { ORDER_KINDS } from '@/domain/order';
 import { useDateFormatter } from '@/hooks/useLocale';
 import { countDaysBetween, toIsoDate } from '@/utils/isoDate';
-import { formatNumber } from '@/utils/numberFormat';
 
 import { CollapsedRows } from './CollapsedRows';
 import { PeriodProgressCard } from './ReportFigures';
@@ -84,9 +83,7 @@ function NextVisitSection({ date, customers, totalCount }: NextVisits): ReactNod
           <CustomerRow key={customer.id} customer={customer} subtitle={customer.address} />
         ))}
       </RowGroup>
-      {hiddenCount > 0 && (
-        <SectionFooter text={t('report.moreVisits', { hiddenCount: formatNumber(hiddenCount) })} />
-      )}
+      {hiddenCount > 0 && <SectionFooter text={t('report.moreVisits', { hiddenCount })} />}
     </>
   );
 }

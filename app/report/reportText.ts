@@ -8,7 +8,7 @@ import type { OrderSummary } from '@/database/repositories/orderLists';
 import { ACTIVITY_TYPES } from '@/domain/activity';
 import { getSignedTotal, ORDER_KINDS } from '@/domain/order';
 import type { DateFormatter } from '@/utils/dateFormatter';
-import { formatNumber, formatPercentage, formatYen } from '@/utils/numberFormat';
+import { formatPercentage, formatYen } from '@/utils/numberFormat';
 
 export interface ReportLocale extends DateFormatter {
   t: TFunction;
@@ -93,7 +93,7 @@ function listNextVisitLines({ date, customers, totalCount }: NextVisits, locale:
     ...customers.map(({ name }) => formatItem(name, null, locale)),
   ];
   const hiddenCount = totalCount - customers.length;
-  if (hiddenCount > 0) lines.push(locale.t('report.moreVisits', { hiddenCount: formatNumber(hiddenCount) }));
+  if (hiddenCount > 0) lines.push(locale.t('report.moreVisits', { hiddenCount }));
   return lines;
 }
 

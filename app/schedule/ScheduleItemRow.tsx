@@ -6,7 +6,6 @@ import { TaskRow } from '@/components/tasks/TaskRow';
 import { TextButton } from '@/components/ui/TextButton';
 import type { CustomerSummary } from '@/database/repositories/customerLists';
 import type { ScheduleSectionName } from '@/database/repositories/schedule';
-import { formatNumber } from '@/utils/numberFormat';
 
 import { PlannedCustomerRow, VisitedCustomerRow } from './ScheduleCustomerRows';
 import type { ScheduleItem } from './scheduleSections';
@@ -32,7 +31,7 @@ export function ScheduleItemRow({ item, onOpenMenu, onShowMore }: ScheduleItemRo
       return (
         <TextButton
           icon="chevron-down"
-          label={t('schedule.showMore', { hiddenCount: formatNumber(item.hiddenCount) })}
+          label={t('schedule.showMore', { hiddenCount: item.hiddenCount })}
           onPress={() => onShowMore(item.sectionName)}
         />
       );

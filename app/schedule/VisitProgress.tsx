@@ -8,7 +8,6 @@ import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { SPACING } from '@/constants/tokens';
 import type { Schedule } from '@/database/repositories/schedule';
-import { formatNumber } from '@/utils/numberFormat';
 
 export function VisitProgress({ schedule }: { schedule: Schedule }): ReactNode {
   const { t } = useTranslation();
@@ -19,13 +18,11 @@ export function VisitProgress({ schedule }: { schedule: Schedule }): ReactNode {
   return (
     <Card style={styles.card}>
       <SplitRow>
-        <AppText variant="label">
-          {t('schedule.counts.visited', { customerCount: formatNumber(visitedCount) })}
-        </AppText>
+        <AppText variant="label">{t('schedule.counts.visited', { customerCount: visitedCount })}</AppText>
         <AppText variant="label" color={remainingCount === 0 ? 'successText' : 'textSecondary'}>
           {remainingCount === 0
             ? t('schedule.allVisited')
-            : t('schedule.counts.remaining', { customerCount: formatNumber(remainingCount) })}
+            : t('schedule.counts.remaining', { customerCount: remainingCount })}
         </AppText>
       </SplitRow>
       <ProgressBar

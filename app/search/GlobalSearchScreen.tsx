@@ -6,7 +6,7 @@ import { SearchField } from '@/components/forms/SearchField';
 import { ScreenLayout } from '@/components/layout/ScreenLayout';
 import { ScrollContent } from '@/components/layout/ScrollContent';
 import { StateMessage } from '@/components/layout/StateMessage';
-import { Chip, ChipScroller } from '@/components/ui/Chip';
+import { RadioFilterBar } from '@/components/ui/RadioFilterBar';
 import { SPACING } from '@/constants/tokens';
 import { SEARCH_GROUPS, type SearchGroup } from '@/database/repositories/globalSearch';
 import { normalizeSearchText } from '@/domain/searchText';
@@ -29,17 +29,11 @@ export function GlobalSearchScreen(): ReactNode {
           onChangeText={setSearchText}
           autoFocus
         />
-        <ChipScroller>
-          {[null, ...SEARCH_GROUPS].map((group) => (
-            <Chip
-              key={group ?? 'all'}
-              role="radio"
-              label={group === null ? t('common.all') : t(`search.groups.${group}`)}
-              isSelected={group === selectedGroup}
-              onPress={() => setSelectedGroup(group)}
-            />
-          ))}
-        </ChipScroller>
+        <RadioFilterBar
+          options={SEARCH_GROUPS.map((value) => ({ value, label: t(`search.groups.${value}`) }))}
+          selectedValue={selectedGroup}
+          onSelect={setSelectedGroup}
+        />
       </View>
       {normalizeSearchText(deferredSearchText) === '' ? (
         <ScrollContent>
@@ -60,5 +54,5 @@ export function GlobalSearchScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  toolbar: { gap: SPACING.xs, paddingHorizontal: SPACING.gutter },
+  toolbar: { gap: SPACING.xs, paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.sm },
 });

@@ -7,8 +7,8 @@ import { RecordBoundary } from '@/components/layout/RecordBoundary';
 import { ScreenLayout } from '@/components/layout/ScreenLayout';
 import { ScrollContent } from '@/components/layout/ScrollContent';
 import { Button } from '@/components/ui/Button';
+import { HeaderEditButton } from '@/components/ui/HeaderEditButton';
 import { IconButton } from '@/components/ui/IconButton';
-import { TextButton } from '@/components/ui/TextButton';
 import type { TaskSummary } from '@/database/repositories/taskLists';
 import { deleteTask, restoreTask } from '@/database/repositories/tasks';
 import { useArchiveAction, useCompletionAction } from '@/hooks/useTaskActions';
@@ -41,11 +41,7 @@ function TaskDetail({ task }: { task: TaskSummary }): ReactNode {
             disabled={deleteMutation.isPending}
             onPress={() => deleteMutation.mutate(task.id)}
           />
-          <TextButton
-            variant="section"
-            label={t('common.edit')}
-            onPress={() => navigation.navigate('TaskForm', { taskId: task.id })}
-          />
+          <HeaderEditButton onPress={() => navigation.navigate('TaskForm', { taskId: task.id })} />
         </>
       }
       footer={

@@ -51,7 +51,7 @@ function TaskForm({
 
   return (
     <FormLayout
-      title={isNew ? t('tasks.new') : t('tasks.edit')}
+      title={isNew ? t('tasks.add') : t('tasks.edit')}
       form={form}
       draftKey={`task:${taskId ?? `new:${customerId ?? ''}`}`}
       onSubmit={(input) => saveMutation.mutateAsync({ ...input, id: taskId })}

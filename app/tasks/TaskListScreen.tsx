@@ -62,7 +62,7 @@ export function TaskListScreen(): ReactNode {
             : {
                 icon: 'checkbox-outline',
                 message: t('tasks.empty'),
-                action: { ...addAction, label: t('tasks.new') },
+                action: { ...addAction, label: t('tasks.addFirst') },
               }
         }
         onClearFilters={shallow(filter, clearedFilter) ? undefined : () => setFilter(clearedFilter)}

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { CustomerRow } from '@/components/customers/CustomerRow';
-import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
 import { Card, RowGroup } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { PropertyRow } from '@/components/ui/PropertyRow';
+import { RecordHeading } from '@/components/ui/RecordHeading';
 import { SPACING } from '@/constants/tokens';
 import type { TaskSummary } from '@/database/repositories/taskLists';
 import { useCustomerQuery } from '@/hooks/useCustomerQueries';
@@ -19,16 +19,14 @@ function TaskHeading({ task }: { task: TaskSummary }): ReactNode {
   const isPastDue = useIsPastDue(task);
   return (
     <Card style={styles.heading}>
-      <AppText role="heading" variant="recordName" selectable>
-        {task.title}
-      </AppText>
+      <RecordHeading title={task.title} />
       <View style={styles.badges}>
         {task.done ? (
           <Badge tone="success" label={t('tasks.fields.done')} />
         ) : (
           <Badge tone="primary" label={t('tasks.open')} />
         )}
-        {isPastDue && <Badge tone="danger" label={t('tasks.pastDue')} />}
+        {isPastDue && <Badge tone="danger" label={t('tasks.groups.overdue')} />}
         {task.important && <Badge tone="warning" label={t('tasks.fields.important')} />}
         {task.archived && <Badge tone="neutral" label={t('tasks.archived')} />}
       </View>

@@ -17,6 +17,8 @@ interface CustomerPickerSheetProps {
   selectedIds: (string | null)[];
   /** The sheet stays open, so the caller decides between single and multiple selection. */
   onSelect(customer: CustomerSummary): void;
+  /** Shows an empty circle on each unselected row. */
+  isMultiSelect?: boolean;
   onClose(): void;
   title?: string;
   footer?: ReactNode;
@@ -26,11 +28,13 @@ interface CustomerPickerSheetProps {
 function CustomerChoices({
   selectedIds,
   onSelect,
-}: Pick<CustomerPickerSheetProps, 'selectedIds' | 'onSelect'>): ReactNode {
+  isMultiSelect,
+}: Pick<CustomerPickerSheetProps, 'selectedIds' | 'onSelect' | 'isMultiSelect'>): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [searchText, setSearchText] = useState('');
   const query = useCustomerListQuery({ searchText, status: null }, 'kana');
+  const unselectedIcon = isMultiSelect && <Icon name="ellipse-outline" size={24} color="controlBorder" />;
 
   return (
     <ListLayout
@@ -51,7 +55,9 @@ function CustomerChoices({
           title={customer.name}
           subtitle={customer.address}
           leading={<CustomerAvatar customer={customer} />}
-          trailing={selectedIds.includes(customer.id) && <Icon name="checkmark-circle" size={24} />}
+          trailing={
+            selectedIds.includes(customer.id) ? <Icon name="checkmark-circle" size={24} /> : unselectedIcon
+          }
           onPress={() => onSelect(customer)}
         />
       )}

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ComponentProps, ReactNode } from 'react';
 
 import type { Customer } from '@/database/schema';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 
 import { CustomerAvatar } from './CustomerStatus';
 import { HighlightedText } from '../ui/HighlightedText';
@@ -15,13 +16,14 @@ interface CustomerRowProps extends Pick<
   searchText?: string;
 }
 
-/** A row that opens the customer's detail. */
+/** A row that opens the customer's detail. A narrow layout omits the avatar, to leave the width to the name. */
 export function CustomerRow({ customer, searchText = '', ...rowProps }: CustomerRowProps): ReactNode {
   const navigation = useNavigation();
+  const isNarrow = useIsNarrowLayout();
   return (
     <ListRow
       title={<HighlightedText text={customer.name} searchText={searchText} />}
-      leading={<CustomerAvatar customer={customer} />}
+      leading={!isNarrow && <CustomerAvatar customer={customer} />}
       onPress={() => navigation.navigate('CustomerDetail', { customerId: customer.id })}
       {...rowProps}
     />

@@ -7,6 +7,7 @@ import { useDateFormatter } from '@/hooks/useLocale';
 import { countDaysBetween } from '@/utils/isoDate';
 
 import { AppText } from '../ui/AppText';
+import { preventWordWrap } from '../ui/preventWordWrap';
 
 /** How late the planned visit is, followed by the last visit. Render it inside `AppText`. */
 export function FollowUpStatusText({ customer }: { customer: CustomerSummary }): ReactNode {
@@ -19,13 +20,13 @@ export function FollowUpStatusText({ customer }: { customer: CustomerSummary }):
     : t('customers.row.firstVisit');
 
   if (nextVisitDate === null || nextVisitDate > today) return lastVisitText;
-  if (nextVisitDate === today) return `${t('common.today')} · ${lastVisitText}`;
+  if (nextVisitDate === today) return `${t('common.today')} · ${preventWordWrap(lastVisitText)}`;
   return (
     <>
       <AppText variant="secondary" color="dangerText">
         {t('customers.row.daysLate', { count: countDaysBetween(nextVisitDate, today) })}
       </AppText>
-      {` · ${lastVisitText}`}
+      {` · ${preventWordWrap(lastVisitText)}`}
     </>
   );
 }

@@ -65,11 +65,7 @@ export function VisitPlanSheet({ customer, baseDate, onClose }: VisitPlanSheetPr
           ))}
       </RowGroup>
       <RowGroup>
-        <MenuRow
-          icon="calendar-outline"
-          label={t('customers.plan.pickDate')}
-          onPress={() => setIsPickerOpen(true)}
-        />
+        <MenuRow icon="calendar-outline" label={t('common.pickDate')} onPress={() => setIsPickerOpen(true)} />
         {customer.nextVisitDate !== null && (
           <MenuRow
             icon="close-circle-outline"

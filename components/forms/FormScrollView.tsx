@@ -13,8 +13,8 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { SPACING } from '@/constants/tokens';
 
-// The height of the footer that is pinned above the keyboard, plus a margin.
-const KEYBOARD_OFFSET = 104;
+// The height of the footer that is pinned above the keyboard, plus a row of suggestions or a hint below the input.
+const KEYBOARD_OFFSET = 144;
 
 /** The views of the fields that currently show an error. */
 export const InvalidFieldsContext = createContext<Set<View> | null>(null);

@@ -38,9 +38,9 @@ export function PickerBox({
       <Touchable
         aria-label={`${label}, ${valueText ?? placeholder}`}
         onPress={onPress}
-        style={[styles.row, styles.value]}
+        style={[styles.row, styles.button]}
       >
-        <AppText color={valueText === null ? 'textSecondary' : 'text'} numberOfLines={2} style={styles.value}>
+        <AppText color={valueText === null ? 'textSecondary' : 'text'} numberOfLines={2} style={styles.text}>
           {valueText ?? placeholder}
         </AppText>
         <Icon name={icon} />
@@ -60,6 +60,7 @@ export function PickerBox({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
-  value: { flex: 1 },
+  button: { flex: 1, gap: SPACING.xs, paddingVertical: SPACING.sm },
+  text: { flex: 1 },
   clearButton: { alignItems: 'center', justifyContent: 'center', marginRight: -SPACING.md },
 });

@@ -45,7 +45,7 @@ export function SearchField(props: SearchFieldProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  box: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, paddingRight: 0 },
+  box: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   input: { flex: 1, minHeight: MIN_TOUCH_SIZE },
-  clearButton: { alignItems: 'center', justifyContent: 'center' },
+  clearButton: { alignItems: 'center', justifyContent: 'center', marginRight: -SPACING.md },
 });

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SPACING, type Tone } from '@/constants/tokens';
+import { RADIUS, SPACING, type Tone } from '@/constants/tokens';
+import { useThemeColors } from '@/hooks/useThemeColors';
 import type { LabeledAction } from '@/hooks/useToast';
 
 import { AppText } from '../ui/AppText';
@@ -15,26 +16,35 @@ export interface StateMessageProps {
   message: string;
   tone?: Tone;
   action?: LabeledAction;
+  /** Shown only together with `action`. */
   secondaryAction?: LabeledAction;
 }
 
 /** An empty, no-match or error state: an icon, one sentence and the next action. */
 export function StateMessage({ icon, message, tone, action, secondaryAction }: StateMessageProps): ReactNode {
+  const colors = useThemeColors();
   return (
     <View style={styles.container}>
-      <Avatar icon={icon} tone={tone} isLarge />
+      <View style={[styles.ring, { backgroundColor: colors.surface }]}>
+        <Avatar icon={icon} tone={tone} isLarge />
+      </View>
       <AppText color="textSecondary" isCentered>
         {message}
       </AppText>
-      <View>
-        {action && <Button style={styles.action} {...action} />}
-        {secondaryAction && <TextButton {...secondaryAction} />}
-      </View>
+      {action && (
+        <View style={styles.actions}>
+          <Button style={styles.action} {...action} />
+          {secondaryAction && <TextButton {...secondaryAction} />}
+        </View>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { alignItems: 'center', gap: SPACING.md, paddingHorizontal: SPACING.xl, paddingVertical: 40 },
+  container: { alignItems: 'center', gap: SPACING.md, paddingHorizontal: SPACING.xl, paddingVertical: 32 },
+  // The ring separates the tinted circle from the light screen background, which has almost the same colour.
+  ring: { borderRadius: RADIUS.round, padding: 6 },
+  actions: { marginTop: SPACING.xs },
   action: { paddingHorizontal: SPACING.xl },
 });

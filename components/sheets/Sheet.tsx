@@ -75,7 +75,7 @@ function SheetPanel({ title, onClose, isFullHeight, footer, children }: SheetPro
           ]}
         >
           <View style={styles.header}>
-            <AppText role="heading" variant="header" numberOfLines={3} style={styles.fill}>
+            <AppText role="heading" variant="header" numberOfLines={3} style={styles.title}>
               {title}
             </AppText>
             <IconButton icon="close" label={t('common.close')} onPress={onClose} />
@@ -123,6 +123,7 @@ const styles = StyleSheet.create({
   container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
   panel: { flexShrink: 1, borderTopLeftRadius: RADIUS.sheet, borderTopRightRadius: RADIUS.sheet },
   header: { flexDirection: 'row', alignItems: 'center', padding: SPACING.sm, paddingLeft: SPACING.gutter },
+  title: { flex: 1, paddingVertical: SPACING.sm },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.lg },
   footer: {
     gap: SPACING.sm,

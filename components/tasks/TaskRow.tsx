@@ -65,7 +65,7 @@ export function TaskRow({
   const accessibleName = joinDetails([
     task.title,
     timeText,
-    isPastDue && t('tasks.pastDue'),
+    isPastDue && t('tasks.groups.overdue'),
     details,
     task.priority !== 'medium' &&
       t('tasks.priorityLabel', { priority: t(`tasks.priorities.${task.priority}`) }),

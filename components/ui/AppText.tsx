@@ -24,6 +24,8 @@ export function AppText({
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE}
+      // Avoids an orphan on the last line, as UILabel does.
+      lineBreakStrategyIOS="standard"
       style={[
         TYPOGRAPHY[variant],
         { color: colors[color] },

@@ -1,10 +1,11 @@
-import type { PropsWithChildren, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useContext, useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 
 import { RADIUS, SPACING } from '@/constants/tokens';
 import { useThemeColors } from '@/hooks/useThemeColors';
 
 import { AppText } from './AppText';
+import { SelectedChipContext } from './ChipScroller';
 import { Icon, type IconName } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
 
@@ -17,6 +18,19 @@ interface ChipProps extends Omit<TouchableProps, 'children' | 'style'> {
   trailingIcon?: IconName;
 }
 
+/** Reports a selected chip's position to its `ChipScroller`. Returns the chip's `onLayout` handler. */
+function useScrollIntoView(isSelected: boolean): ((event: LayoutChangeEvent) => void) | undefined {
+  const reportSelectedCenterX = useContext(SelectedChipContext);
+  const [centerX, setCenterX] = useState<number | null>(null);
+
+  useEffect(() => {
+    if (isSelected && centerX !== null) reportSelectedCenterX?.(centerX);
+  }, [isSelected, centerX, reportSelectedCenterX]);
+
+  if (reportSelectedCenterX === null) return undefined;
+  return ({ nativeEvent: { layout } }) => setCenterX(layout.x + layout.width / 2);
+}
+
 export function Chip({
   label,
   isSelected = false,
@@ -26,6 +40,7 @@ export function Chip({
   ...touchableProps
 }: ChipProps): ReactNode {
   const colors = useThemeColors();
+  const handleLayout = useScrollIntoView(isSelected);
   const foreground = isSelected ? 'onFill' : 'textSecondary';
   const pillColors = isSelected
     ? { backgroundColor: colors.primary, borderColor: colors.primary }
@@ -36,6 +51,7 @@ export function Chip({
       role={role}
       aria-label={label}
       aria-checked={role === 'button' ? undefined : isSelected}
+      onLayout={handleLayout}
       style={styles.target}
       {...touchableProps}
     >
@@ -47,21 +63,6 @@ export function Chip({
         {trailingIcon && <Icon name={trailingIcon} size={14} color={foreground} />}
       </View>
     </Touchable>
-  );
-}
-
-/** One row of chips that scrolls to the screen edges. Its parent must have gutter padding. */
-export function ChipScroller({ children }: PropsWithChildren): ReactNode {
-  return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.scroller}
-      contentContainerStyle={styles.scrollerContent}
-    >
-      {children}
-    </ScrollView>
   );
 }
 
@@ -83,7 +84,5 @@ const styles = StyleSheet.create({
     paddingVertical: 7,
   },
   label: { flexShrink: 1 },
-  scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACING.gutter },
-  scrollerContent: { gap: SPACING.sm, paddingHorizontal: SPACING.gutter },
   group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
 });

@@ -51,5 +51,5 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
   },
   label: { flex: 1 },
-  value: { maxWidth: '45%', textAlign: 'right' },
+  value: { maxWidth: '52%', textAlign: 'right' },
 });

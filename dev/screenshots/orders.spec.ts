@@ -9,7 +9,7 @@ function openOrdersTab(preview: Preview, t: TFunction): Promise<void> {
 
 async function startOrder(preview: Preview, t: TFunction): Promise<void> {
   await preview.tapButton(/^田中青果/);
-  await preview.tapButton(t('customers.addOrderLabel'));
+  await preview.tapButton(t('orders.add'));
 }
 
 async function repeatLastSale(preview: Preview, t: TFunction): Promise<void> {
@@ -41,6 +41,8 @@ defineScene('orders-customer-tab', 'sample', async (preview, t) => {
   await preview.tapButton(/^田中青果/);
   await preview.tapControl('tab', t('customers.tabs.orders'));
 });
+
+defineScene('order-form-new', 'sample', startOrder);
 
 defineScene('order-form-errors', 'empty', async (preview, t) => {
   await openOrdersTab(preview, t);

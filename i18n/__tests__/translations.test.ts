@@ -32,3 +32,10 @@ test.each(['A&B <商店>', '$t(common.save)', '{{name}}', '$&'])(
     expect(createTranslator('en').t('customers.routeTo', { name })).toBe(`Route to ${name}`);
   },
 );
+
+test.each([
+  ['en', '12,345 orders'],
+  ['ja', '受注 12,345件'],
+] as const)('a count has thousands separators in %s', (language, expectedText) => {
+  expect(createTranslator(language).t('progress.orderCount', { count: 12_345 })).toBe(expectedText);
+});

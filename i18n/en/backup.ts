@@ -2,11 +2,11 @@ export const backup = {
   title: 'Backup and restore',
   deviceOnlyHint: 'Everything stays on this phone. Back up regularly in case it is lost or replaced.',
   adviceNever: 'You have no backup yet.',
-  adviceDaysAgo: 'Last backup was {{dayCount}} days ago.',
+  adviceDaysAgo: 'Last backup was {{dayCount, number}} days ago.',
   adviceAction: 'Back up',
   lastBackup: 'Last backup',
   never: 'Never',
-  daysAgo: '{{dayCount}} days ago',
+  daysAgo: '{{dayCount, number}} days ago',
   contentHint: 'One ZIP file holds all your records, handbook documents and settings.',
   storageHint:
     'Keep the file somewhere other than this phone. It has no password, so choose a place that only you can open.',
@@ -34,7 +34,7 @@ export const backup = {
   dateCaptions: { file: 'Checked and ready to restore', undoCopy: 'Just before the last restore' },
   currentColumn: 'Now',
   newColumn: 'After',
-  countComparison: '{{label}}: {{currentCount}} now, {{newCount}} after',
+  countComparison: '{{label}}: {{currentCount, number}} now, {{newCount, number}} after',
   records: {
     customers: 'Customers',
     activities: 'Activities',

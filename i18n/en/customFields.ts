@@ -1,6 +1,6 @@
 export const customFields = {
   title: 'Custom customer fields',
-  empty: 'Add your own fields to every customer, such as a contact person or a regular holiday.',
+  empty: 'Add your own fields to every customer, such as a contact person or opening hours.',
   add: 'Add field',
   edit: 'Edit field',
   label: 'Field name',
@@ -12,10 +12,10 @@ export const customFields = {
   },
   typeLocked: 'The type cannot change once customers have values.',
   duplicateLabel: 'Another field already has this name.',
-  valueCount_one: '{{count}} value',
-  valueCount_other: '{{count}} values',
+  valueCount_one: '{{count, number}} value',
+  valueCount_other: '{{count, number}} values',
   delete: 'Delete field',
-  deleteTitle: 'Delete {{label}}?',
-  deleteMessage_one: '{{count}} saved value will be deleted too. This cannot be undone.',
-  deleteMessage_other: '{{count}} saved values will be deleted too. This cannot be undone.',
+  deleteTitle: 'Delete “{{label}}”?',
+  deleteMessage_one: '{{count, number}} saved value will be deleted too. This cannot be undone.',
+  deleteMessage_other: '{{count, number}} saved values will be deleted too. This cannot be undone.',
 };

@@ -5,8 +5,8 @@ export const dashboard = {
   followUps: "Today's follow-ups",
   noFollowUps: 'No visits are due today.',
   needsAction: 'Needs action',
-  needsActionRule_one: 'Customers with no activity in the last {{count}} day',
-  needsActionRule_other: 'Customers with no activity in the last {{count}} days',
+  needsActionRule_one: 'Customers with no activity in the last {{count, number}} day',
+  needsActionRule_other: 'Customers with no activity in the last {{count, number}} days',
   noneNeedAction: 'Every customer has recent activity.',
   tools: 'Tools',
   shortcuts: {

@@ -21,7 +21,7 @@ export const activities: Translation<typeof source> = {
     content: '内容',
   },
   contentPlaceholder: '話した内容や、次にやること',
-  previousNote: '前回: {{content}}',
+  previousNote: '前回：{{content}}',
   intervals: {
     oneWeek: '1週間後',
     twoWeeks: '2週間後',
@@ -30,7 +30,7 @@ export const activities: Translation<typeof source> = {
   },
   nextDay: '翌日',
   saved: '活動を記録しました',
-  delete: 'この活動を削除',
+  delete: '活動を削除',
   deleted: '活動を削除しました',
   callOffer: {
     title: 'この電話を記録しますか？',

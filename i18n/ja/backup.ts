@@ -6,19 +6,19 @@ export const backup: Translation<typeof source> = {
   deviceOnlyHint:
     'データはこの端末だけに保存されます。紛失や機種変更に備えて、定期的にバックアップしてください。',
   adviceNever: 'バックアップがまだありません。',
-  adviceDaysAgo: '前回のバックアップは{{dayCount}}日前です。',
+  adviceDaysAgo: '前回のバックアップは{{dayCount, number}}日前です。',
   adviceAction: '作成する',
   lastBackup: '前回のバックアップ',
   never: '未作成',
-  daysAgo: '{{dayCount}}日前',
-  contentHint: 'すべての記録、ハンドブックの資料、設定を1つのZIPファイルにまとめます。',
+  daysAgo: '{{dayCount, number}}日前',
+  contentHint: 'すべての記録・資料・設定を、1つのZIPファイルにまとめて保存します。',
   storageHint:
     'ファイルはこの端末以外にも保管してください。パスワードはかからないため、自分だけが開ける場所を選んでください。',
   creating: 'バックアップ中',
   busy: '処理が終わるまでお待ちください。',
   saved: 'バックアップを保存しました',
   dateNotRecorded: 'バックアップは保存しましたが、日時を記録できませんでした。',
-  failed: 'バックアップを保存できませんでした。空き容量を確認するか、別の保存先でお試しください。',
+  failed: 'バックアップを保存できませんでした。空き容量や保存先をご確認ください。',
   notRestorable: '内容の確認で問題が見つかったため、バックアップは保存していません。{{cause}}',
   shareQuestion: 'バックアップを保存できましたか？',
   shareMessage:
@@ -38,7 +38,7 @@ export const backup: Translation<typeof source> = {
   dateCaptions: { file: '問題なく復元できます', undoCopy: '前回復元する直前のデータ' },
   currentColumn: '現在',
   newColumn: '実行後',
-  countComparison: '{{label}}：現在{{currentCount}}件、実行後{{newCount}}件',
+  countComparison: '{{label}}：現在{{currentCount, number}}件、実行後{{newCount, number}}件',
   records: {
     customers: '顧客',
     activities: '活動',
@@ -55,15 +55,15 @@ export const backup: Translation<typeof source> = {
   confirmMessage:
     'この端末のデータを、{{backupDate}} 時点の内容に置き換えます。現在のデータは次の復元まで保管されるので、あとから取り消せます。',
   confirmAction: 'すべて置き換える',
-  undoCopyReplaced: '前回の復元より前のデータは、完全に削除されます。',
+  undoCopyReplaced: '前回の復元を取り消すために保管していたデータは、完全に削除されます。',
   restoring: '復元中',
   restored: { file: 'バックアップを復元しました', undoCopy: '復元を取り消しました' },
   restoreFailed:
-    '復元できませんでした。データは変更されていません。空き容量を確認して、もう一度お試しください。',
-  refused: '{{cause}}データは変更されていません。',
+    '復元できませんでした。\nデータは変更されていません。空き容量を確認して、もう一度お試しください。',
+  refused: '{{cause}}\nデータは変更されていません。',
   refusals: {
     empty: 'このファイルは空です。',
-    notBackup: 'このアプリのバックアップファイルではありません。',
+    notBackup: 'Meguriのバックアップではありません。',
     damagedArchive:
       'ファイルが途中で切れているか、壊れています。もう一度コピーまたはダウンロードしてください。',
     tooLarge: 'バックアップの上限（{{maxMegabytes}}MB）を超えています。',

@@ -3,7 +3,7 @@ import type { Translation } from '../types';
 
 export const customFields: Translation<typeof source> = {
   title: '顧客のカスタム項目',
-  empty: '担当者名や定休日など、顧客に独自の項目を追加できます。',
+  empty: '担当者名や定休日など、\n独自の項目を追加できます。',
   add: '項目を追加',
   edit: '項目を編集',
   label: '項目名',
@@ -14,11 +14,11 @@ export const customFields: Translation<typeof source> = {
     date: '日付',
   },
   typeLocked: '入力済みの値があるため、種類は変更できません。',
-  duplicateLabel: '同じ名前の項目がすでにあります。',
-  valueCount_one: '入力済み {{count}}件',
-  valueCount_other: '入力済み {{count}}件',
-  delete: 'この項目を削除',
+  duplicateLabel: '同じ名前の項目があります。',
+  valueCount_one: '入力済み {{count, number}}件',
+  valueCount_other: '入力済み {{count, number}}件',
+  delete: '項目を削除',
   deleteTitle: '「{{label}}」を削除しますか？',
-  deleteMessage_one: '入力済みの値{{count}}件も削除されます。元に戻すことはできません。',
-  deleteMessage_other: '入力済みの値{{count}}件も削除されます。元に戻すことはできません。',
+  deleteMessage_one: '入力済みの値{{count, number}}件も削除されます。元には戻せません。',
+  deleteMessage_other: '入力済みの値{{count, number}}件も削除されます。元には戻せません。',
 };

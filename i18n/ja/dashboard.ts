@@ -8,8 +8,8 @@ export const dashboard: Translation<typeof source> = {
   followUps: '今日のフォロー',
   noFollowUps: '今日の訪問予定はありません。',
   needsAction: '要対応',
-  needsActionRule_one: '{{count}}日以上、活動の記録がない顧客',
-  needsActionRule_other: '{{count}}日以上、活動の記録がない顧客',
+  needsActionRule_one: '{{count, number}}日以上、活動の記録がない顧客',
+  needsActionRule_other: '{{count, number}}日以上、活動の記録がない顧客',
   noneNeedAction: '対応が必要な顧客はいません。',
   tools: 'ツール',
   shortcuts: {

@@ -10,7 +10,7 @@ export const handbook: Translation<typeof source> = {
   capacityLabel: '保存している資料の数',
   categories: { card: '名刺', photo: '写真', quote: '見積書', other: 'その他' },
   fields: { title: '資料名', category: 'カテゴリ' },
-  empty: '名刺・写真・見積書を入れておけば、圏外でもすぐに見られます。',
+  empty: '名刺や見積書を入れておけば、\n圏外でもすぐに見られます。',
   emptyForCustomer: 'この顧客の資料はまだありません。',
   add: '資料を追加',
   added: '資料を追加しました',
@@ -28,7 +28,7 @@ export const handbook: Translation<typeof source> = {
     '撮影するには、端末の設定でMeguriにカメラの使用を許可してください。写真やファイルからの追加は、このまま使えます。',
   fileMissing: 'ファイルなし',
   fileMissingMessage:
-    'この資料のファイルが端末に見つかりません。バックアップから復元するか、資料を削除して追加し直してください。',
+    'ファイルが見つかりません。\nバックアップから復元するか、\n削除して追加し直してください。',
   opensExternally: 'このファイルは他のアプリで開きます。',
   previewFailed: 'このファイルを表示できませんでした。',
   openFile: '他のアプリで開く',
@@ -37,6 +37,6 @@ export const handbook: Translation<typeof source> = {
   zoomOut: '全体を表示',
   delete: '資料を削除',
   deleteTitle: '「{{title}}」を削除しますか？',
-  deleteMessage: 'ハンドブックからファイルが削除されます。元には戻せません。',
+  deleteMessage: 'ハンドブックからファイルが削除されます。\n元には戻せません。',
   deleted: '資料を削除しました',
 };

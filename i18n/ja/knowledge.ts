@@ -4,7 +4,7 @@ import type { Translation } from '../types';
 export const knowledge: Translation<typeof source> = {
   title: 'ナレッジ',
   searchPlaceholder: 'タイトル・本文で検索',
-  empty: '商品情報や営業のコツ、よくある質問への答えをためておけます。',
+  empty: '商品情報や営業のコツ、\nよくある質問をまとめておけます。',
   add: 'ナレッジを追加',
   edit: 'ナレッジを編集',
   delete: 'ナレッジを削除',

@@ -50,6 +50,15 @@ test('"Same as last time" fills in the lines of the last sale', async () => {
   expectTotal('2 items, ¥3,625');
 });
 
+test('"Same as last time" is replaced by a confirmation once its lines are on the form', async () => {
+  await openNewOrder();
+
+  await pressButton(/^Same as last time/);
+
+  expect(screen.queryByRole('button', { name: /^Same as last time/ })).toBeNull();
+  expect(screen.getByText('Includes everything from last time.')).toBeOnTheScreen();
+});
+
 test('"Same as last time" keeps a line that is already entered', async () => {
   await openNewOrder();
   await pressButton('Add 米酢');

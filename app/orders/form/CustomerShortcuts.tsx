@@ -3,8 +3,10 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FieldFrame } from '@/components/forms/FieldFrame';
+import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { Chip, ChipScroller } from '@/components/ui/Chip';
+import { Chip } from '@/components/ui/Chip';
+import { ChipScroller } from '@/components/ui/ChipScroller';
 import { excludeProducts } from '@/domain/orderEntry';
 import { getProductLabel, type ProductReference } from '@/domain/product';
 import { useDateFormatter } from '@/hooks/useLocale';
@@ -30,11 +32,13 @@ export function RepeatLastSaleButton({ form: { control }, customerId, onAdd }: S
   if (!lastSale) return null;
 
   const missingLines = excludeProducts(lastSale.lines, lines);
+  if (missingLines.length === 0) {
+    return <Banner tone="success" icon="checkmark-circle-outline" message={t('orders.lastSaleAdded')} />;
+  }
   return (
     <Button
-      variant="tonal"
+      variant="surface"
       icon="repeat"
-      disabled={missingLines.length === 0}
       label={t('orders.repeatLastSale', {
         date: formatShortDate(lastSale.date),
         count: lastSale.lines.length,

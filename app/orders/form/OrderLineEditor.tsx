@@ -42,13 +42,13 @@ export function OrderLineEditor({ form, lineIndex }: OrderLineProps): ReactNode 
 
   return (
     <View style={styles.editor}>
-      <ProductSuggestionChips searchText={searchText} customerId={customerId} onSelect={applyProduct} />
       <TextField
         control={control}
         name={`${name}.productName`}
         label={t('products.fields.name')}
         autoFocus={firstEmptyField === 'productName'}
       />
+      <ProductSuggestionChips searchText={searchText} customerId={customerId} onSelect={applyProduct} />
       <View style={styles.row}>
         <View style={styles.column}>
           <TextField

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { Chip, ChipScroller } from '@/components/ui/Chip';
+import { Chip } from '@/components/ui/Chip';
+import { ChipScroller } from '@/components/ui/ChipScroller';
 import { MIN_TOUCH_SIZE, SPACING } from '@/constants/tokens';
 import type { PricedProduct } from '@/domain/product';
 import { useProductSuggestionsQuery } from '@/hooks/useProductQueries';
@@ -18,7 +19,7 @@ interface ProductSuggestionChipsProps {
   onSelect(product: PricedProduct): void;
 }
 
-/** Sits above the inputs, where the keyboard cannot cover it, and keeps its height so that they do not move. */
+/** Rendered between the name and code inputs, so it is visible with either. Its constant height keeps them stationary. */
 export function ProductSuggestionChips({
   searchText,
   customerId,

@@ -76,7 +76,7 @@ test('formats a full day in Japanese', async () => {
 ■ 返品
 ・青葉ベーカリー　−¥1,200（ゆずぽん酢）
 
-■ 完了した業務
+■ 完了したタスク
 ・見積書を送る（田中青果）
 
 ■ 目標進捗
@@ -134,7 +134,7 @@ test('includes a completed task that has been archived', async () => {
   });
   await runWrite(database, setTaskArchived, { id, archived: true });
 
-  expect(await readReportText()).toContain('■ 完了した業務\n・経費精算');
+  expect(await readReportText()).toContain('■ 完了したタスク\n・経費精算');
 });
 
 test('keeps the order of a deleted customer', async () => {

@@ -1,21 +1,22 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Chip, ChipScroller } from '../ui/Chip';
+import { Chip } from './Chip';
+import { ChipScroller } from './ChipScroller';
 
-interface CategoryChipsProps<Category> {
-  options: { value: Category; label: string }[];
+interface RadioFilterBarProps<Value> {
+  options: { value: Value; label: string }[];
   /** Null selects "All". */
-  selectedValue: Category | null;
-  onSelect(value: Category | null): void;
+  selectedValue: Value | null;
+  onSelect(value: NoInfer<Value> | null): void;
 }
 
-/** The category filter of the handbook and the knowledge list. */
-export function CategoryChips<Category extends string>({
+/** Filter chips that select "All" or one of `options`. */
+export function RadioFilterBar<Value extends string>({
   options,
   selectedValue,
   onSelect,
-}: CategoryChipsProps<Category>): ReactNode {
+}: RadioFilterBarProps<Value>): ReactNode {
   const { t } = useTranslation();
   return (
     <ChipScroller>
