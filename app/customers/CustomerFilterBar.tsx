@@ -5,7 +5,7 @@ import { SearchField } from '@/components/forms/SearchField';
 import { RadioFilterBar } from '@/components/ui/RadioFilterBar';
 import type { CustomerCounts, CustomerFilter } from '@/database/repositories/customerLists';
 import { CUSTOMER_STATUSES } from '@/domain/customer';
-import { formatNumber } from '@/utils/numberFormat';
+import { formatNumber, NO_VALUE_TEXT } from '@/utils/numberFormat';
 
 interface CustomerFilterBarProps {
   filter: CustomerFilter;
@@ -25,7 +25,7 @@ export function CustomerFilterBar({ filter, counts, onChange }: CustomerFilterBa
       <RadioFilterBar
         options={CUSTOMER_STATUSES.map((status) => ({
           value: status,
-          label: `${t(`customers.statuses.${status}`)} ${formatNumber(counts?.[status] ?? 0)}`,
+          label: `${t(`customers.statuses.${status}`)} ${counts ? formatNumber(counts[status]) : NO_VALUE_TEXT}`,
         }))}
         selectedValue={filter.status}
         onSelect={(status) => onChange({ ...filter, status })}

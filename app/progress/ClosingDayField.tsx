@@ -1,4 +1,3 @@
-import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -13,13 +12,19 @@ import { SPACING } from '@/constants/tokens';
 import { useToday } from '@/contexts/TodayContext';
 import { getSalesPeriod, MONTH_END_CLOSING_DAY } from '@/domain/salesPeriod';
 import { useDateFormatter } from '@/hooks/useLocale';
+import { toIsoDate } from '@/utils/isoDate';
 
 const COMMON_CLOSING_DAYS = [10, 15, 20, 25, MONTH_END_CLOSING_DAY];
 
-export function formatClosingDay(day: number, t: TFunction): string {
-  return day === MONTH_END_CLOSING_DAY
-    ? t('progress.closingDay.monthEnd')
-    : t('progress.closingDay.day', { day });
+/** Returns a function that formats a closing day as `20th`, `20日` or the month end. */
+export function useClosingDayFormatter(): (closingDay: number) => string {
+  const { t } = useTranslation();
+  const { formatPattern } = useDateFormatter();
+  // The pattern reads only the day, so any month with 31 days gives the same result.
+  return (closingDay) =>
+    closingDay === MONTH_END_CLOSING_DAY
+      ? t('progress.closingDay.monthEnd')
+      : formatPattern(toIsoDate(new Date(2000, 0, closingDay)), 'do');
 }
 
 /** Chips for the common closing days, and a stepper for any other with a preview of the resulting period. */
@@ -29,6 +34,7 @@ export function ClosingDayField<Values extends FieldValues, Output>({
 }: Pick<FieldProps<Values, Output>, 'control' | 'name'>): ReactNode {
   const { t } = useTranslation();
   const { formatDateRange } = useDateFormatter();
+  const formatClosingDay = useClosingDayFormatter();
   const { field } = useController({ control, name });
   const closingDay: number = field.value;
   const { startDate, endDate } = getSalesPeriod(useToday(), closingDay);
@@ -45,7 +51,7 @@ export function ClosingDayField<Values extends FieldValues, Output>({
           <Chip
             key={day}
             role="radio"
-            label={formatClosingDay(day, t)}
+            label={formatClosingDay(day)}
             isSelected={day === closingDay}
             onPress={() => field.onChange(day)}
           />
@@ -53,7 +59,7 @@ export function ClosingDayField<Values extends FieldValues, Output>({
       </ChipGroup>
       <Card style={styles.stepper}>
         <PeriodStepper
-          title={formatClosingDay(closingDay, t)}
+          title={formatClosingDay(closingDay)}
           subtitle={t('progress.closingDay.preview', { period: formatDateRange(startDate, endDate) })}
           previousLabel={t('progress.closingDay.earlier')}
           nextLabel={t('progress.closingDay.later')}

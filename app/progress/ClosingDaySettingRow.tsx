@@ -4,12 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { useSettings } from '@/contexts/SettingsContext';
 
-import { formatClosingDay } from './ClosingDayField';
+import { useClosingDayFormatter } from './ClosingDayField';
 import { ClosingDaySheet } from './SalesSettingSheets';
 
 export function ClosingDaySettingRow(): ReactNode {
   const { t } = useTranslation();
   const { closingDay } = useSettings().settings;
+  const formatClosingDay = useClosingDayFormatter();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   return (
@@ -17,7 +18,7 @@ export function ClosingDaySettingRow(): ReactNode {
       <MenuRow
         icon="calendar-outline"
         label={t('progress.closingDay.title')}
-        value={formatClosingDay(closingDay, t)}
+        value={formatClosingDay(closingDay)}
         onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && <ClosingDaySheet onClose={() => setIsSheetOpen(false)} />}

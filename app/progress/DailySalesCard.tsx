@@ -1,12 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { SignedColumnChart, type ChartColumn } from '@/components/charts/SignedColumnChart';
-import { SplitRow } from '@/components/sales/SplitRow';
-import { AppText } from '@/components/ui/AppText';
-import { Card } from '@/components/ui/Card';
-import { SPACING } from '@/constants/tokens';
+import { ChartCard } from '@/components/charts/ChartCard';
+import { type ChartColumn } from '@/components/charts/SignedColumnChart';
 import type { DailySales } from '@/database/repositories/salesProgress';
 import type { SalesPeriod } from '@/domain/salesPeriod';
 import { useDateFormatter, useDisplayLanguage } from '@/hooks/useLocale';
@@ -42,26 +38,12 @@ export function DailySalesCard({
   });
 
   return (
-    <Card style={styles.card}>
-      <SplitRow>
-        <AppText role="heading" variant="section">
-          {t('progress.dailySales')}
-        </AppText>
-        <AppText variant="label" isNumeric>
-          {columns[selectedIndex]?.description}
-        </AppText>
-      </SplitRow>
-      <SignedColumnChart
-        label={t('progress.dailySales')}
-        columns={columns}
-        selectedIndex={selectedIndex}
-        onSelect={(dayIndex) => setPressedDate(dates[dayIndex])}
-        formatGridValue={(value) => formatCompactNumber(value, language)}
-      />
-    </Card>
+    <ChartCard
+      label={t('progress.dailySales')}
+      columns={columns}
+      selectedIndex={selectedIndex}
+      onSelect={(dayIndex) => setPressedDate(dates[dayIndex])}
+      formatGridValue={(value) => formatCompactNumber(value, language)}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  card: { gap: SPACING.sm },
-});

@@ -29,7 +29,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
           <InactivitySettingRow />
           <MenuRow
             icon="options-outline"
-            label={t('customFields.title')}
+            label={t('settings.customFields')}
             value={customFieldCount?.toString()}
             onPress={() => navigation.navigate('CustomFields')}
           />

@@ -1,11 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { SignedColumnChart } from '@/components/charts/SignedColumnChart';
-import { AppText } from '@/components/ui/AppText';
-import { Card } from '@/components/ui/Card';
-import { SPACING } from '@/constants/tokens';
+import { ChartCard } from '@/components/charts/ChartCard';
 import type { DailyCompletionCount } from '@/database/repositories/taskStatistics';
 import { useDateFormatter } from '@/hooks/useLocale';
 import { formatNumber } from '@/utils/numberFormat';
@@ -25,33 +21,12 @@ export function CompletionChartCard({ dailyCounts }: { dailyCounts: DailyComplet
   }));
 
   return (
-    <Card style={styles.card}>
-      <View style={styles.header}>
-        <AppText role="heading" variant="section">
-          {t('tasks.statistics.chartTitle')}
-        </AppText>
-        <AppText variant="label" color="textSecondary" isNumeric>
-          {columns[selectedIndex]?.description}
-        </AppText>
-      </View>
-      <SignedColumnChart
-        label={t('tasks.statistics.chartTitle')}
-        columns={columns}
-        selectedIndex={selectedIndex}
-        onSelect={setSelectedIndex}
-        formatGridValue={formatNumber}
-      />
-    </Card>
+    <ChartCard
+      label={t('tasks.statistics.chartTitle')}
+      columns={columns}
+      selectedIndex={selectedIndex}
+      onSelect={setSelectedIndex}
+      formatGridValue={formatNumber}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  card: { gap: SPACING.md },
-  header: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    justifyContent: 'space-between',
-    columnGap: SPACING.sm,
-  },
-});

@@ -76,12 +76,16 @@ export function ExportSheet({ kind, onClose }: { kind: ExportKind; onClose(): vo
     <ProgressStatus label={t('transfer.exporting')} progress={progress} />
   ) : (
     <>
-      <Button icon="share-outline" label={t('common.share')} onPress={() => startExport('share')} />
       <Button
-        variant="surface"
         icon="folder-outline"
         label={t('transfer.saveToDirectory')}
         onPress={() => startExport('directory')}
+      />
+      <Button
+        variant="surface"
+        icon="share-outline"
+        label={t('common.share')}
+        onPress={() => startExport('share')}
       />
     </>
   );

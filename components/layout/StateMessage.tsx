@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { RADIUS, SPACING, type Tone } from '@/constants/tokens';
-import { useThemeColors } from '@/hooks/useThemeColors';
+import { SPACING, type Tone } from '@/constants/tokens';
 import type { LabeledAction } from '@/hooks/useToast';
 
 import { AppText } from '../ui/AppText';
@@ -22,12 +21,9 @@ export interface StateMessageProps {
 
 /** An empty, no-match or error state: an icon, one sentence and the next action. */
 export function StateMessage({ icon, message, tone, action, secondaryAction }: StateMessageProps): ReactNode {
-  const colors = useThemeColors();
   return (
     <View style={styles.container}>
-      <View style={[styles.ring, { backgroundColor: colors.surface }]}>
-        <Avatar icon={icon} tone={tone} isLarge />
-      </View>
+      <Avatar icon={icon} tone={tone} isLarge />
       <AppText color="textSecondary" isCentered>
         {message}
       </AppText>
@@ -43,8 +39,6 @@ export function StateMessage({ icon, message, tone, action, secondaryAction }: S
 
 const styles = StyleSheet.create({
   container: { alignItems: 'center', gap: SPACING.md, paddingHorizontal: SPACING.xl, paddingVertical: 32 },
-  // The ring separates the tinted circle from the light screen background, which has almost the same colour.
-  ring: { borderRadius: RADIUS.round, padding: 6 },
   actions: { marginTop: SPACING.xs },
   action: { paddingHorizontal: SPACING.xl },
 });

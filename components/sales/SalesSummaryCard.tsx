@@ -102,6 +102,6 @@ export function SalesSummaryCard({ summary, onEditTarget }: SalesSummaryCardProp
 const styles = StyleSheet.create({
   card: { borderRadius: RADIUS.sheet, padding: SPACING.lg, paddingBottom: SPACING.xs },
   orderCounts: { marginBottom: SPACING.sm },
-  targetText: { paddingVertical: SPACING.xs },
+  targetText: { paddingVertical: SPACING.sm },
   targetRow: { minHeight: MIN_TOUCH_SIZE, alignItems: 'center', alignContent: 'center' },
 });

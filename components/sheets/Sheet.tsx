@@ -123,7 +123,7 @@ const styles = StyleSheet.create({
   container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
   panel: { flexShrink: 1, borderTopLeftRadius: RADIUS.sheet, borderTopRightRadius: RADIUS.sheet },
   header: { flexDirection: 'row', alignItems: 'center', padding: SPACING.sm, paddingLeft: SPACING.gutter },
-  title: { flex: 1, paddingVertical: SPACING.sm },
+  title: { flex: 1, marginVertical: SPACING.sm },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.lg },
   footer: {
     gap: SPACING.sm,

@@ -21,7 +21,11 @@ export function Avatar({ icon, initial, tone = 'primary', isLarge }: AvatarProps
   return (
     <View
       aria-hidden
-      style={[styles.circle, isLarge && styles.large, { backgroundColor: colors[background] }]}
+      style={[
+        styles.circle,
+        isLarge && styles.large,
+        { backgroundColor: colors[background], borderColor: colors.surface },
+      ]}
     >
       {icon ? (
         <Icon name={icon} size={isLarge ? 28 : 20} color={foreground} />
@@ -42,5 +46,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  large: { width: 56, height: 56 },
+  // The border separates the tint from the light screen background, which has almost the same colour.
+  large: { width: 64, height: 64, borderWidth: 4 },
 });

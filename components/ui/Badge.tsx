@@ -9,7 +9,9 @@ import { AppText } from './AppText';
 export function Badge({ label, tone }: { label: string; tone: Tone }): ReactNode {
   const colors = useThemeColors();
   return (
-    <View style={[styles.badge, { backgroundColor: colors[TONES[tone].background] }]}>
+    <View
+      style={[styles.badge, { backgroundColor: colors[TONES[tone].background], borderColor: colors.surface }]}
+    >
       <AppText variant="badge" color={TONES[tone].foreground}>
         {label}
       </AppText>
@@ -18,5 +20,6 @@ export function Badge({ label, tone }: { label: string; tone: Tone }): ReactNode
 }
 
 const styles = StyleSheet.create({
-  badge: { borderRadius: RADIUS.round, paddingHorizontal: SPACING.sm, paddingVertical: 2 },
+  // The border is visible only outside a card, where the tint alone would not outline the badge.
+  badge: { borderWidth: 1, borderRadius: RADIUS.round, paddingHorizontal: SPACING.sm, paddingVertical: 2 },
 });

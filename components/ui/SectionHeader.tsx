@@ -24,7 +24,7 @@ export function SectionHeader({ title, count, color, action, trailing }: Section
       <AppText role="heading" variant="section" color={color} style={styles.title}>
         {count === undefined ? title : `${title} ${formatNumber(count)}`}
       </AppText>
-      {action && <TextButton aria-label={`${action.label}, ${title}`} {...action} />}
+      {action && <TextButton aria-label={`${action.label}, ${title}`} style={styles.action} {...action} />}
       {trailing}
     </View>
   );
@@ -48,5 +48,6 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
   },
   title: { flex: 1 },
+  action: { justifyContent: 'flex-end' },
   footer: { paddingVertical: SPACING.sm },
 });

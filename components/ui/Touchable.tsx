@@ -10,12 +10,14 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'
 
 /** The base of every control: a 44 pt target with a role, pressed feedback and a disabled state. */
 export function Touchable({ style, disabled, onPress, ...pressableProps }: TouchableProps): ReactNode {
+  // A busy control keeps its full contrast, so that its spinner is visible.
+  const isDimmed = disabled && !pressableProps['aria-busy'];
   return (
     <Pressable
       role="button"
       disabled={disabled}
       onPress={() => onPress()}
-      style={({ pressed }) => [styles.target, style, pressed && styles.pressed, disabled && styles.disabled]}
+      style={({ pressed }) => [styles.target, style, pressed && styles.pressed, isDimmed && styles.disabled]}
       {...pressableProps}
     />
   );

@@ -2,7 +2,7 @@ import { defineScene } from './defineScene';
 import { openFirstCustomer } from './navigation';
 
 const UNFINISHED_RUN_PATTERN = /^月末の集金.*3\/8$/;
-const TEMPLATE_PATTERN = /^月末の集金.*(8 customers|顧客8件)$/;
+const TEMPLATE_PATTERN = /^月末の集金.*(8 customers|顧客 8件)$/;
 
 /** Defines a scene that starts on the action lists screen. */
 const defineListScene: typeof defineScene = (name, dataSet, openScene) =>

@@ -38,6 +38,17 @@ for (const [name, buttonKey] of [
   });
 }
 
+for (const tabName of ['activities', 'orders', 'tasks', 'documents', 'actionLists'] as const) {
+  defineScene(`customer-empty-${tabName}`, 'empty', async (preview, t) => {
+    await preview.tapButton(t('dashboard.addFirstCustomer'));
+    await preview.enterText(t('customers.fields.name'), '田中青果');
+    await preview.tapControl('radio', t('customers.statuses.prospect'));
+    await preview.tapButton(t('common.save'));
+    await preview.getControl('heading', '田中青果').waitFor();
+    await preview.tapControl('tab', t(`customers.tabs.${tabName}`));
+  });
+}
+
 defineScene('customer-call-offer', 'sample', async (preview, t) => {
   await openFirstCustomer(preview, t);
   await preview.tapButton(t('customers.call'));

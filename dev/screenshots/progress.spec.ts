@@ -1,8 +1,8 @@
+import type { Preview } from '@/test/browser/previewFixture';
 import type { TFunction } from 'i18next';
 
-import type { Preview } from '@/test/browser/previewFixture';
-
 import { defineScene } from './defineScene';
+import { openSettingsRow } from './navigation';
 
 function openProgress(preview: Preview, t: TFunction): Promise<void> {
   return preview.tapButton(t('dashboard.shortcuts.progress'));
@@ -37,7 +37,6 @@ defineScene('progress-target', 'sample', async (preview, t) => {
 
 defineScene('progress-setup', 'empty', (preview, t) => preview.tapButton(t('progress.setup.both')));
 
-defineScene('progress-closing-day', 'sample', async (preview, t) => {
-  await preview.tapButton(t('settings.title'));
-  await preview.tapButton(new RegExp(`^${t('progress.closingDay.title')}`));
-});
+defineScene('progress-closing-day', 'sample', (preview, t) =>
+  openSettingsRow(preview, t, 'progress.closingDay.title'),
+);

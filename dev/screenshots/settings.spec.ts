@@ -1,9 +1,5 @@
 import { defineScene } from './defineScene';
-
-async function openSettingsRow(preview, t, labelKey) {
-  await preview.tapButton(t('settings.title'));
-  await preview.tapButton(new RegExp(`^${t(labelKey)}`));
-}
+import { openSettingsRow } from './navigation';
 
 defineScene('settings-main', 'sample', (preview, t) => preview.tapButton(t('settings.title')));
 defineScene('settings-inactivity', 'sample', (preview, t) =>
@@ -11,13 +7,13 @@ defineScene('settings-inactivity', 'sample', (preview, t) =>
 );
 defineScene('settings-language', 'sample', (preview, t) => openSettingsRow(preview, t, 'settings.language'));
 defineScene('custom-fields-empty', 'empty', (preview, t) =>
-  openSettingsRow(preview, t, 'customFields.title'),
+  openSettingsRow(preview, t, 'settings.customFields'),
 );
 defineScene('custom-fields-sample', 'sample', (preview, t) =>
-  openSettingsRow(preview, t, 'customFields.title'),
+  openSettingsRow(preview, t, 'settings.customFields'),
 );
 
 defineScene('custom-fields-edit', 'sample', async (preview, t) => {
-  await openSettingsRow(preview, t, 'customFields.title');
+  await openSettingsRow(preview, t, 'settings.customFields');
   await preview.tapButton(/^担当者 /);
 });

@@ -1,8 +1,7 @@
 import type { Preview } from '@/test/browser/previewFixture';
-import type { TFunction } from 'i18next';
 
 import { defineScene } from './defineScene';
-import { openFirstCustomer } from './navigation';
+import { openFirstCustomer, openSettingsRow } from './navigation';
 import { SAMPLE_OPEN_TASKS } from '../data/taskVocabulary';
 
 /** Defines a scene that starts on the Tasks tab. */
@@ -22,15 +21,10 @@ async function dragTaskRow(preview: Preview, distance: number): Promise<void> {
   await preview.page.mouse.move(x + distance, y, { steps: 10 });
 }
 
-async function openSetting(preview: Preview, t: TFunction, label: string): Promise<void> {
-  await preview.tapButton(t('settings.title'));
-  await preview.tapButton(new RegExp(`^${label}`));
-}
-
 for (const dataSet of ['sample', 'empty', 'limits'] as const) {
   defineTaskScene(`task-list-${dataSet}`, dataSet);
   defineScene(`task-categories-${dataSet}`, dataSet, (preview, t) =>
-    openSetting(preview, t, t('tasks.categories.title')),
+    openSettingsRow(preview, t, 'tasks.categories.title'),
   );
 }
 
@@ -114,18 +108,18 @@ defineTaskScene('task-detail-done', 'sample', async (preview, t) => {
 });
 
 defineScene('task-category-edit', 'sample', async (preview, t) => {
-  await openSetting(preview, t, t('tasks.categories.title'));
+  await openSettingsRow(preview, t, 'tasks.categories.title');
   await preview.tapButton(/^集金/);
 });
 
 defineScene('task-category-delete', 'sample', async (preview, t) => {
-  await openSetting(preview, t, t('tasks.categories.title'));
+  await openSettingsRow(preview, t, 'tasks.categories.title');
   await preview.tapButton(/^集金/);
   await preview.tapButton(t('tasks.categories.delete'));
 });
 
 defineScene('task-auto-archive', 'sample', (preview, t) =>
-  openSetting(preview, t, t('tasks.autoArchive.title')),
+  openSettingsRow(preview, t, 'tasks.autoArchive.title'),
 );
 
 defineScene('task-customer-tab', 'sample', async (preview, t) => {

@@ -1,7 +1,7 @@
 export const actionLists = {
   title: 'Action lists',
   empty: 'Turn collections, routine visits and handouts into a list that you check off customer by customer.',
-  emptyForCustomer: 'This customer is not on any action list.',
+  emptyForCustomer: 'Not on any action list yet.',
   openLists: 'Open action lists',
   templates: 'Templates',
   inProgress: 'In progress',

@@ -1,5 +1,5 @@
 export const customFields = {
-  title: 'Custom customer fields',
+  title: 'Custom fields',
   empty: 'Add your own fields to every customer, such as a contact person or opening hours.',
   add: 'Add field',
   edit: 'Edit field',

@@ -21,7 +21,7 @@ export const customers = {
   row: {
     lastVisit: 'Last {{date}}',
     nextVisit: 'Next {{date}}',
-    nextVisitToday: 'Next today',
+    nextVisitToday: 'Due today',
     overdueVisit: 'Overdue {{date}}',
     notVisited: 'Not visited',
     firstVisit: 'First visit',

@@ -8,7 +8,7 @@ export const handbook = {
   categories: { card: 'Business card', photo: 'Photo', quote: 'Quote', other: 'Other' },
   fields: { title: 'Title', category: 'Category' },
   empty: 'Keep business cards, photos and quotes at hand, even offline.',
-  emptyForCustomer: 'No documents for this customer yet.',
+  emptyForCustomer: 'No documents yet.',
   add: 'Add document',
   added: 'Document added',
   addedOn: 'Added {{date}}',

@@ -44,7 +44,6 @@ export const progress = {
   },
   closingDay: {
     title: 'Closing day',
-    day: 'Day {{day}}',
     monthEnd: 'Month end',
     earlier: 'One day earlier',
     later: 'One day later',

@@ -6,6 +6,7 @@ export const settings = {
   inactivityDays: 'Needs action after',
   inactivityDaysLabel: 'Days without activity',
   inactivityDaysHint: 'A customer appears under “Needs action” after this many days.',
+  customFields: 'Custom customer fields',
   language: 'Language',
   languages: {
     system: 'Same as device',

@@ -17,7 +17,7 @@ export const transfer = {
     products:
       'Bring in a list with product codes, names and unit prices. You can check every column before anything is saved.',
   },
-  formatHint: `CSV or tab-separated text, up to ${MAX_IMPORT_MEGABYTES} MB and ${formatNumber(MAX_IMPORT_ROW_COUNT)} rows`,
+  formatHint: `CSV or tab-separated text,\nup to ${MAX_IMPORT_MEGABYTES} MB and ${formatNumber(MAX_IMPORT_ROW_COUNT)} rows`,
   chooseFile: 'Choose a file',
   pasteCells: 'Paste copied cells',
   pastedCells: 'Pasted cells',

@@ -2,7 +2,7 @@ import type { customFields as source } from '../en/customFields';
 import type { Translation } from '../types';
 
 export const customFields: Translation<typeof source> = {
-  title: '顧客のカスタム項目',
+  title: 'カスタム項目',
   empty: '担当者名や定休日など、\n独自の項目を追加できます。',
   add: '項目を追加',
   edit: '項目を編集',

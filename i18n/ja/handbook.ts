@@ -20,7 +20,7 @@ export const handbook: Translation<typeof source> = {
   pickPhoto: '写真から選ぶ',
   pickFile: 'ファイルから選ぶ',
   photoTitle: '{{date}}の写真',
-  limitReached: `ローカル版で保存できる資料は${MAX_DOCUMENT_COUNT}件までです。`,
+  limitReached: `ローカル版の資料は${MAX_DOCUMENT_COUNT}件までです。`,
   tooLarge: `ファイルが大きすぎます。資料は1件${MAX_DOCUMENT_BYTES / 1024 ** 2}MBまでです。`,
   pickFailed: 'ファイルを読み込めませんでした。もう一度試すか、別のファイルを選んでください。',
   cameraDeniedTitle: 'カメラを使用できません',

@@ -25,7 +25,7 @@ export const progress: Translation<typeof source> = {
   remainingAmount: 'あと {{amount}}',
   targetReached: '目標達成',
   editTarget: '目標を変更',
-  targetHint: '{{period}}の金額。空欄なら目標なし。',
+  targetHint: '{{period}}の目標です。空欄なら設定しません。',
   usePreviousTarget: '前回と同じ目標 {{amount}}',
   targetTooLarge: `目標は${formatYen(MAX_ORDER_TOTAL)}までです。`,
   previousYear: '前年同期',
@@ -47,7 +47,6 @@ export const progress: Translation<typeof source> = {
   },
   closingDay: {
     title: '締め日',
-    day: '{{day}}日',
     monthEnd: '月末',
     earlier: '1日早める',
     later: '1日遅らせる',

@@ -15,10 +15,10 @@ export const transfer: Translation<typeof source> = {
     products: '商品を取り込む',
   },
   sourceHints: {
-    customers: 'Excelや名刺アプリの顧客リストをまとめて登録できます。保存する前に、内容を確認できます。',
-    products: '商品コード・商品名・単価の一覧をまとめて登録できます。保存する前に、内容を確認できます。',
+    customers: 'Excelや名刺アプリの顧客を\nまとめて登録します。\n保存前に内容を確認できます。',
+    products: '商品コード・商品名・単価を\nまとめて登録します。\n保存前に内容を確認できます。',
   },
-  formatHint: `CSVまたはタブ区切りテキスト（${MAX_IMPORT_MEGABYTES}MB・${formatNumber(MAX_IMPORT_ROW_COUNT)}行まで）`,
+  formatHint: `CSVまたはタブ区切りテキスト\n（${MAX_IMPORT_MEGABYTES}MB・${formatNumber(MAX_IMPORT_ROW_COUNT)}行まで）`,
   chooseFile: 'ファイルを選ぶ',
   pasteCells: 'コピーしたセルを貼り付け',
   pastedCells: '貼り付けたセル',

@@ -8,7 +8,7 @@ test('with closing day 20, the period on March 25 is Mar 21–Apr 20', async () 
   await app.launch();
   await pressButton('Settings');
   await pressButton('Closing day, Month end');
-  await pressControl('radio', 'Day 20');
+  await pressControl('radio', '20th');
   await pressButton('Save');
   await navigateBack();
 

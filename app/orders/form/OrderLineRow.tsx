@@ -101,7 +101,7 @@ export const OrderLineRow = memo(function OrderLineRow(props: OrderLineProps): R
 const styles = StyleSheet.create({
   line: { paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.sm },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, paddingTop: SPACING.xs },
-  title: { flexShrink: 1, paddingVertical: 6 },
+  title: { flexShrink: 1, marginVertical: 6 },
   amount: { marginLeft: 'auto', paddingLeft: SPACING.xs },
   quantityRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   details: { flex: 1 },

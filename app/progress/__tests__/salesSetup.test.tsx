@@ -10,14 +10,14 @@ beforeEach(async () => {
 });
 
 test('previews the period of the chosen closing day', async () => {
-  await pressControl('radio', 'Day 20');
+  await pressControl('radio', '20th');
   await pressButton('One day later');
 
   expect(screen.getByText('This period: Mar 22–Apr 21')).toBeOnTheScreen();
 });
 
 test('sets the target for the period of the new closing day, and then stops offering', async () => {
-  await pressControl('radio', 'Day 20');
+  await pressControl('radio', '20th');
   await enterText('Target', '3,000,000');
 
   await pressButton('Save');
