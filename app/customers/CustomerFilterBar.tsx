@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { SearchField } from '@/components/forms/SearchField';
 import { RadioFilterBar } from '@/components/ui/RadioFilterBar';
 import type { CustomerCounts, CustomerFilter } from '@/database/repositories/customerLists';
-import { CUSTOMER_STATUSES } from '@/domain/customer';
-import { formatNumber, NO_VALUE_TEXT } from '@/utils/numberFormat';
+import { CUSTOMER_STATUSES, type CustomerStatus } from '@/domain/customer';
+import { formatNumber } from '@/utils/numberFormat';
 
 interface CustomerFilterBarProps {
   filter: CustomerFilter;
@@ -15,6 +15,12 @@ interface CustomerFilterBarProps {
 
 export function CustomerFilterBar({ filter, counts, onChange }: CustomerFilterBarProps): ReactNode {
   const { t } = useTranslation();
+
+  function formatStatusLabel(status: CustomerStatus): string {
+    const statusName = t(`customers.statuses.${status}`);
+    return counts ? `${statusName} ${formatNumber(counts[status])}` : statusName;
+  }
+
   return (
     <>
       <SearchField
@@ -25,7 +31,7 @@ export function CustomerFilterBar({ filter, counts, onChange }: CustomerFilterBa
       <RadioFilterBar
         options={CUSTOMER_STATUSES.map((status) => ({
           value: status,
-          label: `${t(`customers.statuses.${status}`)} ${counts ? formatNumber(counts[status]) : NO_VALUE_TEXT}`,
+          label: formatStatusLabel(status),
         }))}
         selectedValue={filter.status}
         onSelect={(status) => onChange({ ...filter, status })}

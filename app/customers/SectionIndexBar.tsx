@@ -41,6 +41,9 @@ export function SectionIndexBar({ filter, onJump }: SectionIndexBarProps): React
     );
   }
 
+  // A tap has no target until `startIndexes` loads. The empty view keeps the list's width constant.
+  if (availableSections.length === 0) return <View style={styles.bar} />;
+
   return (
     <View
       accessible

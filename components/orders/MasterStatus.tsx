@@ -37,8 +37,9 @@ export function MasterStatus({ productCode, unitPrice, onRegister }: MasterStatu
   const product = useProductQuery(productCode).data;
 
   if (product === undefined || productCode.trim() === '') return null;
-  if (product !== null)
+  if (product !== null) {
     return product.unitPrice !== unitPrice && <MasterPriceText masterPrice={product.unitPrice} />;
+  }
   return (
     <View style={styles.offer}>
       <UnregisteredBadge />

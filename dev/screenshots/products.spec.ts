@@ -1,6 +1,5 @@
-import type { TFunction } from 'i18next';
-
 import type { Preview } from '@/test/browser/previewFixture';
+import type { TFunction } from 'i18next';
 
 import { defineScene } from './defineScene';
 

@@ -40,8 +40,9 @@ test('saves every field', async () => {
   await openFromTaskList('Add task');
 
   await enterText('Title', 'Bring samples');
-  for (const choice of ['Month end', 'Quotes', 'High', '1 day before', 'Every month end'])
+  for (const choice of ['Month end', 'Quotes', 'High', '1 day before', 'Every month end']) {
     await pressControl('radio', choice);
+  }
   await pressControl('switch', 'Important');
   await pressButton('Save');
 
