@@ -76,6 +76,7 @@ export const transfer = {
     roundedCode: 'The code {{code}} was rounded by a spreadsheet. Format the column as text and save again.',
     ambiguousPrice:
       'In the price {{price}}, the point could mark decimals or thousands. Write it without the point.',
+    ambiguousCustomer: 'Several customers already have this name and address, so none was updated.',
     conflictingProduct: 'Row {{rowNumber}} has the same code with a different name or price.',
   },
   submit: {

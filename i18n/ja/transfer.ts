@@ -77,6 +77,7 @@ export const transfer: Translation<typeof source> = {
     roundedCode: 'コード {{code}} は表計算ソフトで丸められています。列を文字列にして保存し直してください。',
     ambiguousPrice:
       '単価 {{price}} の「.」が小数点か桁区切りか判断できません。「.」を使わずに入力してください。',
+    ambiguousCustomer: '同じ名前・住所の顧客が複数いるため、更新できません。',
     conflictingProduct: '{{rowNumber}}行目と同じコードですが、商品名か単価が異なります。',
   },
   submit: {

@@ -73,28 +73,28 @@ export const CUSTOMER_ALIASES: ColumnAliases = [
   defineAliases('notes', '備考 特記事項 コメント remarks comments comment'),
 ];
 
-/** Maps the headers that an export writes. Built-in labels come first, because a custom field may have the same label. */
-function mapExportedLabels(headers: string[], customFields: CustomField[]): ColumnTarget[] {
-  const unmappedFields = [...customFields];
-  const unseenBuiltInKeys = new Set(
-    EXPORTED_CUSTOMER_FIELDS.flatMap((field) => [ja.customers.fields[field], en.customers.fields[field]]).map(
-      normalizeSearchText,
-    ),
+function isExportedList(headers: string[]): boolean {
+  return [ja, en].some(({ customers }) =>
+    EXPORTED_CUSTOMER_FIELDS.every((field, columnIndex) => headers[columnIndex] === customers.fields[field]),
   );
+}
 
-  return headers.map(normalizeSearchText).map((headerKey, columnIndex): ColumnTarget => {
-    const isBuiltIn = columnIndex < EXPORTED_CUSTOMER_FIELDS.length && unseenBuiltInKeys.delete(headerKey);
-    const fieldIndex = isBuiltIn
-      ? -1
-      : unmappedFields.findIndex(({ label }) => normalizeSearchText(label) === headerKey);
-    const [field] = fieldIndex === -1 ? [] : unmappedFields.splice(fieldIndex, 1);
-    return field ? `custom:${field.id}` : 'skip';
+/** Maps columns to the custom fields of the same name. In an exported list, every further column is a custom field. */
+function mapCustomFieldColumns(headers: string[], customFields: CustomField[]): ColumnTarget[] {
+  const isExported = isExportedList(headers);
+  return headers.map((header, columnIndex): ColumnTarget => {
+    if (isExported && columnIndex < EXPORTED_CUSTOMER_FIELDS.length) return 'skip';
+    const field = customFields.find(
+      ({ label }) => normalizeSearchText(label) === normalizeSearchText(header),
+    );
+    if (field) return `custom:${field.id}`;
+    return isExported && header !== '' ? 'newCustomField' : 'skip';
   });
 }
 
 /** Returns the automatic target of each column of a customer list. */
 export function mapCustomerColumns(headers: string[], customFields: CustomField[]): ColumnTarget[] {
-  const targets = mapColumnsByAlias(headers, CUSTOMER_ALIASES, mapExportedLabels(headers, customFields));
+  const targets = mapColumnsByAlias(headers, CUSTOMER_ALIASES, mapCustomFieldColumns(headers, customFields));
   const headerKeys = headers.map(normalizeHeader);
   const completeAddressIndex = headerKeys.indexOf(normalizeHeader(COMPLETE_ADDRESS_HEADER));
   const unqualifiedKanaKeys = new Set<string | undefined>(

@@ -9,6 +9,7 @@ import {
 import { listCustomFields } from '@/database/repositories/customFields';
 import { customFields, type CustomField } from '@/database/schema';
 import type { CustomerFields } from '@/domain/customer';
+import { getDialString } from '@/domain/phoneNumber';
 import { buildSearchKey, normalizeSearchText } from '@/domain/searchText';
 import { processInChunks } from '@/utils/processInChunks';
 
@@ -26,10 +27,24 @@ import { getHeaders } from './importTable';
 import { mergeIntoExistingCustomer, mergeRepeatedCustomer } from './mergeCustomers';
 import { readCustomerRow, type ImportedCustomer } from './readCustomerRow';
 import { getColumnLabels, readRecords } from './readRecords';
-import { collectRowError } from './RowError';
+import { collectRowError, RowError } from './RowError';
 
-function getCustomerKey({ name, address }: Pick<CustomerFields, 'name' | 'address'>): string {
-  return buildSearchKey([name, address]);
+/** A shared name alone does not identify a customer, so the phone number replaces a missing address. */
+function getCustomerKey({
+  name,
+  address,
+  phone,
+}: Pick<CustomerFields, 'name' | 'address' | 'phone'>): string {
+  return buildSearchKey([name, address ?? getDialString(phone ?? '')]);
+}
+
+function groupByCustomerKey<Row extends CustomerFields>(rows: Row[]): Map<string, Row[]> {
+  const rowsByKey = new Map<string, Row[]>();
+  for (const row of rows) {
+    const key = getCustomerKey(row);
+    rowsByKey.set(key, [...(rowsByKey.get(key) ?? []), row]);
+  }
+  return rowsByKey;
 }
 
 /** Replaces each `newCustomField` target with a text field named after its column, reusing a field of that name. */
@@ -64,10 +79,7 @@ export async function planCustomerImport(
 ): Promise<ImportPlan<CustomerUpsert>> {
   const { t } = context;
   const storedFields = await database.runRead(listCustomFields);
-  const storedCustomers = await database.runRead(listAllCustomers);
-  const storedCustomersByKey = new Map(
-    storedCustomers.map((customer) => [getCustomerKey(customer), customer]),
-  );
+  const storedCustomersByKey = groupByCustomerKey(await database.runRead(listAllCustomers));
   const { targets, newFields } = resolveNewFields(request, storedFields, context);
   const fields = [...storedFields, ...newFields];
 
@@ -85,12 +97,15 @@ export async function planCustomerImport(
   const newRecords: PlannedRecord<CustomerUpsert>[] = [];
   const existingRecords: PlannedRecord<CustomerUpsert>[] = [];
   for (const [key, { rowNumber, value }] of recordsByKey) {
-    const stored = storedCustomersByKey.get(key);
+    const [stored, ...otherMatches] = storedCustomersByKey.get(key) ?? [];
     if (!stored) {
       newRecords.push({ rowNumber, value: { ...value, status: value.status ?? request.defaultStatus } });
       continue;
     }
     collectRowError(outcome.errors, rowNumber, () => {
+      if (request.updatesExisting && otherMatches.length > 0) {
+        throw new RowError(t('transfer.issues.ambiguousCustomer'));
+      }
       const merged = request.updatesExisting ? mergeIntoExistingCustomer(stored, value, t) : value;
       existingRecords.push({
         rowNumber,

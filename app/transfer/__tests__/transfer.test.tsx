@@ -6,13 +6,14 @@ import { saveTestCustomer } from '@/test/builders/customers';
 import { pickDate, pressButton, pressControl } from '@/test/screenActions';
 import { createTestApp } from '@/test/testApp';
 
-const CSV_TEXT = '得意先名,TEL,区分\n田中青果,045-000-9999,A\n森商店,,B\n森商店,,B\n,03-0000-1111,C\n';
+const CSV_TEXT =
+  '得意先名,TEL,区分,住所\n田中青果,045-000-9999,A,本町1\n森商店,,B\n森商店,,B\n,03-0000-1111,C\n';
 
 let app;
 
 beforeEach(async () => {
   app = await createTestApp();
-  await saveTestCustomer(app.database, { name: '田中青果' });
+  await saveTestCustomer(app.database, { name: '田中青果', address: '本町1' });
   await app.launch();
   await pressButton('Settings');
   await pressButton('Import and export');

@@ -29,31 +29,40 @@ async function createDatabaseWithCustomFields() {
   return { database, fieldIds };
 }
 
-test.each(['ja', 'en'])('a customer list exported in %s imports back unchanged', async (language) => {
-  const source = await createDatabaseWithCustomFields();
-  const customValues = ['@店長', '0012', '-5.5', '2027-10-01'].map((value, fieldIndex) => [
-    source.fieldIds[fieldIndex],
-    value,
-  ]);
-  await saveTestCustomer(source.database, {
-    name: '=𠮷田, "本店"',
-    kana: 'よしだ',
-    status: 'suspended',
-    phone: '+81-45-000-0123',
-    address: "'港区",
-    notes: '- 裏口\n\n- 午前',
-    nextVisitDate: '2027-05-01',
-    visitInterval: 'twoWeeks',
-    customValues: Object.fromEntries(customValues),
-  });
-  await saveTestCustomer(source.database, { name: 'Total' });
-  const exportedText = await exportCsv(source.database, 'customers', language);
-  const target = await createDatabaseWithCustomFields();
+test.each([
+  ['ja', true],
+  ['en', true],
+  ['ja', false],
+])(
+  'a customer list exported in %s imports back unchanged (custom fields exist: %s)',
+  async (language, hasCustomFields) => {
+    const source = await createDatabaseWithCustomFields();
+    const customValues = ['@店長', '0012', '-5.5', '2027-10-01'].map((value, fieldIndex) => [
+      source.fieldIds[fieldIndex],
+      value,
+    ]);
+    await saveTestCustomer(source.database, {
+      name: '=𠮷田, "本店"',
+      kana: 'よしだ',
+      status: 'suspended',
+      phone: '+81-45-000-0123',
+      address: "'港区",
+      notes: '- 裏口\n\n- 午前',
+      nextVisitDate: '2027-05-01',
+      visitInterval: 'twoWeeks',
+      customValues: Object.fromEntries(customValues),
+    });
+    await saveTestCustomer(source.database, { name: 'Total' });
+    const exportedText = await exportCsv(source.database, 'customers', language);
+    const target = hasCustomFields
+      ? await createDatabaseWithCustomFields()
+      : { database: await createTestDatabase() };
 
-  await importText(target.database, 'customers', exportedText);
+    await importText(target.database, 'customers', exportedText);
 
-  expect(await exportCsv(target.database, 'customers', language)).toBe(exportedText);
-});
+    expect(await exportCsv(target.database, 'customers', language)).toBe(exportedText);
+  },
+);
 
 test("exports the period's order lines with returns as negative amounts", async () => {
   const database = await createTestDatabase();

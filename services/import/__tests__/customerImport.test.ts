@@ -128,6 +128,12 @@ describe('repeated rows', () => {
     });
   });
 
+  test('with the same name, no address and different phones stay separate', async () => {
+    const { customers } = await importCustomers('name,TEL\nA,03-0000-1111\nA,03-0000-2222');
+
+    expect(customers).toHaveLength(2);
+  });
+
   test('with only the same name and phone stay separate', async () => {
     const { customers } = await importCustomers('name,住所,TEL\nA,芝1,03-0000-1111\nA,芝2,03-0000-1111');
 
@@ -136,12 +142,13 @@ describe('repeated rows', () => {
 });
 
 describe('an existing customer', () => {
-  const TEXT = 'name,kana,TEL,memo\n森商店,,03-0000-2222,午前のみ';
+  const TEXT = 'name,住所,kana,TEL,memo\n森商店,芝1,,03-0000-2222,午前のみ';
   let customerId;
 
   beforeEach(async () => {
     customerId = await saveTestCustomer(database, {
       name: '森商店',
+      address: '芝1',
       kana: 'もり',
       status: 'suspended',
       phone: '03-0000-1111',
@@ -163,6 +170,15 @@ describe('an existing customer', () => {
       phone: '03-0000-2222',
       notes: '裏口\n午前のみ',
       lastVisitAt: expect.any(String),
+    });
+  });
+
+  test('is not updated when the row also matches another customer', async () => {
+    await saveTestCustomer(database, { name: '森商店', address: '芝1' });
+
+    expect(await importCustomers(TEXT, { updatesExisting: true })).toMatchObject({
+      existingRecords: [],
+      errors: [{ rowNumber: 2 }],
     });
   });
 
