@@ -30,6 +30,7 @@ export function Keypad({ isDisabled, biometricPrompt, onDigit, onBackspace }: Ke
   function renderDigitKey(digit: string): ReactNode {
     return (
       <Touchable
+        isRepeatable
         key={digit}
         aria-label={digit}
         disabled={isDisabled}
@@ -62,6 +63,7 @@ export function Keypad({ isDisabled, biometricPrompt, onDigit, onBackspace }: Ke
         )}
         {renderDigitKey('0')}
         <Touchable
+          isRepeatable
           aria-label={t('lock.deleteDigit')}
           disabled={isDisabled}
           onPress={onBackspace}

@@ -22,7 +22,7 @@ export function PeriodStepper({
 }: PeriodStepperProps): ReactNode {
   return (
     <View style={styles.row}>
-      <IconButton icon="chevron-back" label={previousLabel} onPress={() => onStep(-1)} />
+      <IconButton isRepeatable icon="chevron-back" label={previousLabel} onPress={() => onStep(-1)} />
       <View aria-live="polite" style={styles.titles}>
         <AppText role="heading" variant="rowTitle" isCentered>
           {title}
@@ -33,7 +33,7 @@ export function PeriodStepper({
           </AppText>
         )}
       </View>
-      <IconButton icon="chevron-forward" label={nextLabel} onPress={() => onStep(1)} />
+      <IconButton isRepeatable icon="chevron-forward" label={nextLabel} onPress={() => onStep(1)} />
     </View>
   );
 }

@@ -47,6 +47,7 @@ export function QuantityStepper({
         <IconButton
           variant="neutral"
           icon="remove"
+          isRepeatable
           label={t('orders.decreaseQuantity', { product })}
           disabled={decreasedQuantity === null}
           onPress={() => changeQuantity(decreasedQuantity)}
@@ -63,6 +64,7 @@ export function QuantityStepper({
       <IconButton
         variant="tonal"
         icon="add"
+        isRepeatable
         label={t('orders.increaseQuantity', { product })}
         disabled={increasedQuantity === null}
         onPress={() => changeQuantity(increasedQuantity)}
