@@ -9,7 +9,6 @@ import type { IsoDateTime } from '@/utils/isoDate';
 import type { TaskRepeat } from './task';
 import { shiftReminder } from './taskTimes';
 
-const MAX_DAY_OF_MONTH = 31;
 const INTERVAL_DAY_COUNTS = { daily: 1, weekly: 7 };
 
 interface Occurrence {
@@ -30,7 +29,10 @@ function getNextDueDate(
   completedAt: IsoDateTime,
 ): Date {
   if (repeat === 'monthly') return getDayInNextMonth(dueDate, repeatDay);
-  if (repeat === 'monthEnd') return getDayInNextMonth(dueDate, MAX_DAY_OF_MONTH);
+  if (repeat === 'monthEnd') {
+    const nextDay = addDays(dueDate, 1);
+    return setDate(nextDay, getDaysInMonth(nextDay));
+  }
 
   const intervalDayCount = INTERVAL_DAY_COUNTS[repeat];
   const overdueDayCount = differenceInCalendarDays(completedAt, dueDate);

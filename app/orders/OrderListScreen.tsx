@@ -13,6 +13,7 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { useToday } from '@/contexts/TodayContext';
 import { getCalendarMonth } from '@/domain/salesPeriod';
 import { EMPTY_SALES_TOTALS } from '@/domain/salesProgress';
+import { useIsCustomerDeleted } from '@/hooks/useCustomerQueries';
 import { useDateFormatter } from '@/hooks/useLocale';
 import { useOrderListQuery } from '@/hooks/useOrderQueries';
 import { useDailySalesQuery } from '@/hooks/useSalesQueries';
@@ -30,6 +31,8 @@ function OrderList({ initialDate }: { initialDate: IsoDate }): ReactNode {
   const [date, setDate] = useState(initialDate);
   const [customerId, setCustomerId] = useState<string>();
   const [scope, setScope] = useState<'day' | 'history'>('day');
+  const isCustomerDeleted = useIsCustomerDeleted(customerId ?? null);
+  if (isCustomerDeleted) setCustomerId(undefined);
   const isHistory = scope === 'history' && customerId !== undefined;
   const ordersQuery = useOrderListQuery(isHistory ? { customerId, date: null } : { customerId, date });
   const dailySalesQuery = useDailySalesQuery(getCalendarMonth(date), customerId);

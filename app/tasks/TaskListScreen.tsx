@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { shallow } from 'zustand/shallow';
 
@@ -14,11 +14,12 @@ import { formatNumber } from '@/utils/numberFormat';
 import { NotificationPermissionBanner } from './NotificationPermissionBanner';
 import { TaskFilterBar } from './TaskFilterBar';
 import { TaskGroupList } from './TaskGroupList';
+import { useTaskFilter } from './useTaskFilter';
 
 export function TaskListScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [filter, setFilter] = useState(DEFAULT_TASK_FILTER);
+  const [filter, setFilter] = useTaskFilter();
   const activeTaskCount = useActiveTaskCountQuery().data ?? 0;
   const { permission } = useNotificationPermission();
   // Tasks from a restored backup exist before any save has shown the system prompt.

@@ -1,13 +1,16 @@
+import { max as getLatestDate } from 'date-fns/max';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { ChoiceField } from '@/components/forms/ChoiceField';
 import { DateTimeField } from '@/components/forms/DateTimeField';
+import { useToday } from '@/contexts/TodayContext';
 import { TASK_REPEATS, type TaskInput } from '@/domain/task';
 import { listDuePresets, listReminderPresets, shiftReminder } from '@/domain/taskTimes';
 import { useAppResume } from '@/hooks/useAppResume';
 import { useIsPastDue } from '@/hooks/useIsPastDue';
+import { parseIsoDate } from '@/utils/isoDate';
 
 export interface TaskFieldProps {
   form: UseFormReturn<TaskInput>;
@@ -33,8 +36,10 @@ function useReminderOffset({ subscribe, getValues, setValue }: UseFormReturn<Tas
 
 export function TaskDueField({ form }: TaskFieldProps): ReactNode {
   const { t } = useTranslation();
-  const [now, setNow] = useState(() => new Date());
-  useAppResume(() => setNow(new Date()));
+  const [shownAt, setShownAt] = useState(() => new Date());
+  useAppResume(() => setShownAt(new Date()));
+  // The form can stay open across midnight.
+  const now = getLatestDate([shownAt, parseIsoDate(useToday())]);
 
   return (
     <DateTimeField

@@ -150,7 +150,12 @@ export async function deleteTask(executor: Executor, taskId: string): Promise<Ta
 }
 
 export async function restoreTask(executor: Executor, task: Task): Promise<void> {
-  await executor.insert(tasks).values(task).onConflictDoNothing();
+  // The category may have been deleted since the task was.
+  const categoryId = await findExistingId(executor, taskCategories, task.categoryId);
+  await executor
+    .insert(tasks)
+    .values({ ...task, categoryId })
+    .onConflictDoNothing();
 }
 
 function matchArchivableTasks(cutoff: IsoDateTime): SQL | undefined {

@@ -152,3 +152,14 @@ describe('filters', () => {
     expect(getOnlyTask()).toHaveTextContent('Task C');
   });
 });
+
+test('the Today chip of an open form follows midnight', async () => {
+  await saveTestTask(app.database);
+  await openTaskList();
+  await pressButton('Add task');
+  await advanceTime(3 * MINUTE_MS);
+
+  await pressControl('radio', 'Today');
+
+  expect(screen.getByText('Thu, Apr 15 17:00')).toBeOnTheScreen();
+});

@@ -3,7 +3,15 @@ import { getAutoArchiveCutoff } from '@/domain/task';
 import { readAllTasks, saveTestTask } from '@/test/builders/tasks';
 import { createTestDatabase, DEFAULT_NOW, runWrite, toInstant } from '@/test/testDatabase';
 
-import { archiveCompletedTasks, revertTaskState, setTaskArchived, setTaskDone } from '../tasks';
+import { deleteTaskCategory, saveTaskCategory } from '../taskCategories';
+import {
+  archiveCompletedTasks,
+  deleteTask,
+  restoreTask,
+  revertTaskState,
+  setTaskArchived,
+  setTaskDone,
+} from '../tasks';
 
 const EARLIER_TIME = toInstant('2027-03-01T15:00');
 
@@ -140,4 +148,14 @@ test('a customer or category that no longer exists is saved as null', async () =
   await saveTestTask(database, { customerId: 'deleted', categoryId: 'deleted' });
 
   expect(await readAllTasks(database)).toMatchObject([{ customerId: null, categoryId: null }]);
+});
+
+test('a deleted task can be restored after its category is deleted', async () => {
+  const categoryId = await runWrite(database, saveTaskCategory, { name: 'Quotes' });
+  const deletedTask = await runWrite(database, deleteTask, await saveTestTask(database, { categoryId }));
+  await runWrite(database, deleteTaskCategory, categoryId);
+
+  await runWrite(database, restoreTask, deletedTask);
+
+  expect(await readAllTasks(database)).toMatchObject([{ id: deletedTask.id, categoryId: null }]);
 });
