@@ -1,4 +1,4 @@
-import { addIsoDays, addIsoMonths, toIsoDate, type IsoDate } from '@/utils/isoDate';
+import { addIsoDays, addIsoMonths, toIsoDate, type IsoDate, type IsoDateTime } from '@/utils/isoDate';
 
 import type { ActivityInput } from './activity';
 
@@ -34,12 +34,12 @@ export function getPlanAfterEdit(
   return isNewlyFulfilled && edited.nextVisitDate === null ? null : plannedDate;
 }
 
-/** Returns the date that the activity form preselects: one `interval` after a visit, and none for other types. */
+/** Returns the date that the activity form preselects: one visit interval after the customer's latest visit. */
 export function suggestNextVisitDate(
-  activity: Pick<PlanFields, 'type' | 'occurredAt'>,
-  interval: VisitInterval | null,
+  { type, occurredAt }: Pick<PlanFields, 'type' | 'occurredAt'>,
+  { visitInterval, lastVisitAt }: { visitInterval: VisitInterval | null; lastVisitAt: IsoDateTime | null },
 ): IsoDate | null {
-  return activity.type === 'visit' && interval !== null
-    ? addVisitInterval(toIsoDate(activity.occurredAt), interval)
-    : null;
+  const isBackdated = lastVisitAt !== null && toIsoDate(occurredAt) < toIsoDate(lastVisitAt);
+  if (type !== 'visit' || visitInterval === null || isBackdated) return null;
+  return addVisitInterval(toIsoDate(occurredAt), visitInterval);
 }

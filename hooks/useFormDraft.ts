@@ -1,15 +1,15 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 
 import { useServices } from '@/contexts/ServicesContext';
-import { deleteDraft, readDraft, writeDraft } from '@/services/draftStorage';
+import { deleteDraft, listDrafts, writeDraft, type StoredDraft } from '@/services/draftStorage';
 
 interface FormDraft {
   /** True while a draft from an earlier process awaits the user's decision. */
   isOffered: boolean;
   restoreOffer(): void;
   dismissOffer(): void;
-  /** Deletes the stored draft after the form is saved or its changes are discarded. */
+  /** Deletes the draft of the current input after it is saved or discarded. Unanswered offers are kept. */
   clearDraft(): void;
 }
 
@@ -18,49 +18,63 @@ function logDraftError(error: unknown): void {
   console.warn('Draft storage failed', error);
 }
 
-/** Stores the values of `form` on every change, and offers the draft found on mount. Inactive without `draftKey`. */
+/**
+ * Stores the changed fields of `form` on every change, and offers the drafts found on mount, newest first.
+ * Unchanged fields are left out, so that restoring does not revert a later change to the record; `pinnedFields`
+ * are the exceptions. Inactive without `draftKey`.
+ */
 export function useFormDraft<Values extends FieldValues, Output>(
   form: UseFormReturn<Values, unknown, Output>,
   draftKey: string | undefined,
+  pinnedFields: (keyof Values)[] = [],
 ): FormDraft {
   const { keyValueStore } = useServices();
-  const [offeredValues, setOfferedValues] = useState<Values | null>(null);
+  const [openedAt] = useState(() => new Date().toISOString());
+  const [offers, setOffers] = useState<StoredDraft[]>([]);
+  const [offer, ...olderOffers] = offers;
   const { subscribe } = form;
+
+  function removeDraft(draftOpenedAt: string): void {
+    if (draftKey !== undefined) deleteDraft(keyValueStore, draftKey, draftOpenedAt).catch(logDraftError);
+  }
+
+  const storeValues = useEffectEvent((key: string) => {
+    // The notification's own values are outdated if an earlier subscriber has changed another field.
+    const values = form.getValues();
+    const defaultValues: FieldValues = form.formState.defaultValues ?? {};
+    const changedFields = Object.keys(values).filter(
+      (name) => JSON.stringify(values[name]) !== JSON.stringify(defaultValues[name]),
+    );
+    if (changedFields.length === 0) return removeDraft(openedAt);
+
+    const draftValues = Object.fromEntries(
+      [...changedFields, ...pinnedFields].map((name) => [name, values[name]]),
+    );
+    writeDraft(keyValueStore, key, { openedAt, values: draftValues }).catch(logDraftError);
+  });
 
   useEffect(() => {
     if (draftKey === undefined) return;
-    readDraft<Values>(keyValueStore, draftKey).then(setOfferedValues, logDraftError);
-
-    let hasWritten = false;
+    listDrafts(keyValueStore, draftKey).then(setOffers, logDraftError);
     return subscribe({
-      formState: { values: true, isDirty: true },
-      callback: ({ values, isDirty }) => {
-        if (isDirty) {
-          hasWritten = true;
-          writeDraft(keyValueStore, draftKey, values).catch(logDraftError);
-        } else if (hasWritten) {
-          deleteDraft(keyValueStore, draftKey).catch(logDraftError);
-        }
-      },
+      formState: { values: true },
+      callback: () => storeValues(draftKey),
     });
   }, [subscribe, draftKey, keyValueStore]);
 
-  function clearDraft(): void {
-    if (draftKey !== undefined) deleteDraft(keyValueStore, draftKey).catch(logDraftError);
+  function dismissOffer(): void {
+    if (offer) removeDraft(offer.openedAt);
+    setOffers(olderOffers);
   }
 
   return {
-    isOffered: offeredValues !== null,
+    isOffered: offer !== undefined,
     restoreOffer() {
-      // The current values supply any field that was added after the draft was stored.
-      form.reset({ ...form.getValues(), ...offeredValues }, { keepDefaultValues: true });
-      setOfferedValues(null);
+      // The reset stores the restored values as the current draft before the offered one is deleted.
+      form.reset({ ...form.getValues(), ...offer?.values }, { keepDefaultValues: true });
+      dismissOffer();
     },
-    dismissOffer() {
-      // If the form has changed, the stored draft already holds the new input.
-      if (!form.formState.isDirty) clearDraft();
-      setOfferedValues(null);
-    },
-    clearDraft,
+    dismissOffer,
+    clearDraft: () => removeDraft(openedAt),
   };
 }

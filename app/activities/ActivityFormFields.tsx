@@ -48,9 +48,7 @@ export function ActivityFormFields({
   const presets = useVisitDatePresets(toIsoDate(occurredAt), customer?.visitInterval ?? null);
   useSuggestedNextVisitDate(
     form,
-    customer && activityId === undefined
-      ? suggestNextVisitDate({ type, occurredAt }, customer.visitInterval)
-      : undefined,
+    customer && activityId === undefined ? suggestNextVisitDate({ type, occurredAt }, customer) : undefined,
   );
 
   return (

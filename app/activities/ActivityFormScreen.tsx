@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { FormLayout, useCloseForm } from '@/components/layout/FormLayout';
 import { RecordBoundary } from '@/components/layout/RecordBoundary';
 import { Button } from '@/components/ui/Button';
+import { useToday } from '@/contexts/TodayContext';
 import type { Executor } from '@/database/Database';
 import {
   deleteActivity,
@@ -15,7 +16,7 @@ import {
   saveActivity,
 } from '@/database/repositories/activities';
 import { findCustomer } from '@/database/repositories/customers';
-import { activitySchema, type ActivityFormValues } from '@/domain/activity';
+import { createActivitySchema, type ActivityFormValues } from '@/domain/activity';
 import { suggestNextVisitDate } from '@/domain/visitPlan';
 import { useDatabaseMutation } from '@/hooks/useDatabaseMutation';
 import { useDatabaseSnapshot } from '@/hooks/useDatabaseQuery';
@@ -40,7 +41,7 @@ async function loadInitialValues(
 
   const { customerId, type = 'visit', occurredAt = new Date().toISOString() } = params;
   const customer = customerId === undefined ? null : await findCustomer(executor, customerId);
-  const nextVisitDate = suggestNextVisitDate({ type, occurredAt }, customer?.visitInterval ?? null);
+  const nextVisitDate = customer && suggestNextVisitDate({ type, occurredAt }, customer);
   return { customerId: customer?.id ?? null, type, occurredAt, content: '', nextVisitDate };
 }
 
@@ -73,9 +74,10 @@ function ActivityForm({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { showSuccess } = useToast();
+  const today = useToday();
   const { activityId } = params;
   const isNew = activityId === undefined;
-  const form = useForm({ resolver: zodResolver(activitySchema), defaultValues: initialValues });
+  const form = useForm({ resolver: zodResolver(createActivitySchema(today)), defaultValues: initialValues });
 
   const saveMutation = useDatabaseMutation(saveActivity, (_activityId, { customerId }) => {
     // The toast outlives this screen. A push never reuses a form that has been opened in the meantime.
@@ -97,6 +99,7 @@ function ActivityForm({
       title={isNew ? t('activities.log') : t('activities.edit')}
       form={form}
       draftKey={`activity:${activityId ?? `new:${params.customerId ?? ''}`}`}
+      pinnedDraftFields={isNew ? ['type', 'occurredAt', 'nextVisitDate'] : []}
       onSubmit={(input) => saveMutation.mutateAsync({ ...input, id: activityId })}
     >
       <ActivityFormFields form={form} activityId={activityId} />

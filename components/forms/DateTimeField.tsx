@@ -1,3 +1,5 @@
+import { isValid } from 'date-fns/isValid';
+import { parseISO } from 'date-fns/parseISO';
 import { useState, type ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -60,7 +62,8 @@ export function DateTimeField<Values extends FieldValues, Output>({
       )}
       <PickerBox
         label={label}
-        valueText={value === null ? null : formatValue(value)}
+        // A draft can hold text from before its custom field became a date.
+        valueText={value !== null && isValid(parseISO(value)) ? formatValue(value) : value}
         placeholder={placeholder ?? t('common.notSet')}
         icon="calendar-outline"
         hasError={fieldState.invalid}

@@ -29,6 +29,8 @@ interface FormLayoutProps<Values extends FieldValues, Output, Result> {
   form: UseFormReturn<Values, unknown, Output>;
   /** Identifies the stored draft, such as `customer:new`. The form values must be JSON-serializable. */
   draftKey?: string;
+  /** Fields that a draft keeps even when unchanged, because their defaults depend on when the form opens. */
+  pinnedDraftFields?: (keyof Values)[];
   onSubmit(values: Output): Promise<Result>;
   /** Navigates after `onSubmit` resolves. The default is to go back. */
   onSaved?(result: Result): void;
@@ -42,6 +44,7 @@ export function FormLayout<Values extends FieldValues, Output, Result>({
   title,
   form,
   draftKey,
+  pinnedDraftFields,
   onSubmit,
   onSaved,
   footerContent,
@@ -52,7 +55,7 @@ export function FormLayout<Values extends FieldValues, Output, Result>({
   const { isDirty, isSubmitting, submitCount } = useFormState({ control: form.control });
   const [exit, setExit] = useState<{ navigate(): void } | null>(null);
   const isClosing = exit !== null;
-  const draft = useFormDraft(form, isClosing ? undefined : draftKey);
+  const draft = useFormDraft(form, isClosing ? undefined : draftKey, pinnedDraftFields);
   const leaveGuard = useLeaveGuard(isDirty && !isClosing);
 
   function closeForm(navigate = (): void => navigation.goBack()): void {

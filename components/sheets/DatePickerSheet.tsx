@@ -1,3 +1,4 @@
+import { isValid } from 'date-fns/isValid';
 import { parseISO } from 'date-fns/parseISO';
 import { startOfMinute } from 'date-fns/startOfMinute';
 import { useState, type ReactNode } from 'react';
@@ -16,7 +17,7 @@ import { Card } from '../ui/Card';
 interface DatePickerSheetProps {
   title: string;
   mode: DatePickerMode;
-  /** An `IsoDate` in `date` mode and an `IsoDateTime` in `datetime` mode. Null starts at the current time. */
+  /** An `IsoDate` in `date` mode and an `IsoDateTime` in `datetime` mode. Anything else starts at the current time. */
   initialValue: string | null;
   onSelect(value: string): void;
   onClose(): void;
@@ -33,7 +34,10 @@ export function DatePickerSheet({
   const { t } = useTranslation();
   const { presentation, Component: Picker } = useServices().datePicker;
   const language = useDisplayLanguage();
-  const [value, setValue] = useState(() => (initialValue === null ? new Date() : parseISO(initialValue)));
+  const [value, setValue] = useState(() => {
+    const date = parseISO(initialValue ?? '');
+    return isValid(date) ? date : new Date();
+  });
   const pickerProps = { mode, value, language, onDismiss: onClose };
 
   function selectValue(date: Date): void {

@@ -6,6 +6,7 @@ import { BackHandler, Keyboard, Platform, Pressable, ScrollView, StyleSheet, Vie
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { FadeIn, SlideInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast from 'react-native-toast-message';
 
 import { RADIUS, SPACING } from '@/constants/tokens';
 import { registerOpenSheet } from '@/contexts/openSheetStore';
@@ -37,7 +38,11 @@ function SheetPanel({ title, onClose, isFullHeight, footer, children }: SheetPro
     return true;
   });
 
-  useEffect(() => registerOpenSheet(), []);
+  useEffect(() => {
+    // An earlier toast would cover the sheet's buttons.
+    Toast.hide();
+    return registerOpenSheet();
+  }, []);
 
   useEffect(() => {
     if (Platform.OS !== 'android') return;

@@ -1,5 +1,6 @@
-import { and, countDistinct, desc, eq, ne, sql, type SQL } from 'drizzle-orm';
+import { and, countDistinct, desc, eq, inArray, ne, sql, type SQL } from 'drizzle-orm';
 
+import { applyCustomerPrices } from '@/domain/orderEntry';
 import type { PricedProduct } from '@/domain/product';
 import { normalizeSearchText } from '@/domain/searchText';
 import { addIsoDays, type IsoDate } from '@/utils/isoDate';
@@ -97,24 +98,36 @@ export async function countProducts(executor: Executor): Promise<ProductCounts> 
   };
 }
 
+function listKnownProducts(
+  executor: Executor,
+  conditions: { master: SQL; ordered: SQL },
+  limit: number,
+): Promise<ProductSummary[]> {
+  const orderedMatches = executor
+    .select(ORDERED_COLUMNS)
+    .from(orderedProducts)
+    .where(and(conditions.ordered, IS_NOT_IN_MASTER))
+    .groupBy(orderedProducts.productKey);
+  return executor
+    .select(MASTER_COLUMNS)
+    .from(products)
+    .where(conditions.master)
+    .unionAll(orderedMatches)
+    .orderBy(MOST_RECENTLY_USED_FIRST, products.codeKey)
+    .limit(limit);
+}
+
 /** Returns the matching products of the master and of past orders, most recently used first. */
 export function suggestProducts(
   executor: Executor,
   searchText: string,
   limit: number,
 ): Promise<ProductSummary[]> {
-  const orderedMatches = executor
-    .select(ORDERED_COLUMNS)
-    .from(orderedProducts)
-    .where(and(matchProductSearch(orderedProducts, searchText), IS_NOT_IN_MASTER))
-    .groupBy(orderedProducts.productKey);
-  return executor
-    .select(MASTER_COLUMNS)
-    .from(products)
-    .where(matchProductSearch(products, searchText))
-    .unionAll(orderedMatches)
-    .orderBy(MOST_RECENTLY_USED_FIRST, products.codeKey)
-    .limit(limit);
+  const conditions = {
+    master: matchProductSearch(products, searchText),
+    ordered: matchProductSearch(orderedProducts, searchText),
+  };
+  return listKnownProducts(executor, conditions, limit);
 }
 
 /** Returns each product sold to the customer, as on its last sale. The most frequent recent products come first. */
@@ -139,4 +152,22 @@ export function listCustomerProducts(
     .where(and(eq(orders.customerId, customerId), eq(orders.kind, 'sale')))
     .groupBy(orderedProducts.productKey)
     .orderBy(desc(recentLineCount), desc(lastSaleKey));
+}
+
+/** Returns, by product key, the price that a new line for `customerId` starts with. */
+export async function getSuggestedPrices(
+  executor: Executor,
+  productKeys: string[],
+  customerId: string | null,
+  today: IsoDate,
+): Promise<Map<string, number>> {
+  const conditions = {
+    master: inArray(products.codeKey, productKeys),
+    ordered: inArray(orderedProducts.productKey, productKeys),
+  };
+  const pricedProducts = applyCustomerPrices(
+    await listKnownProducts(executor, conditions, productKeys.length),
+    customerId === null ? [] : await listCustomerProducts(executor, customerId, today),
+  );
+  return new Map(pricedProducts.map(({ productKey, unitPrice }) => [productKey, unitPrice]));
 }

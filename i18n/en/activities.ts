@@ -26,6 +26,7 @@ export const activities = {
     oneMonth: '1 month',
   },
   nextDay: 'Next day',
+  futureDate: 'Choose today or earlier. To plan a visit, set the next visit date.',
   saved: 'Activity saved',
   delete: 'Delete activity',
   deleted: 'Activity deleted',

@@ -13,6 +13,7 @@ export const orders = {
   deleted: { sale: 'Order deleted', return: 'Return deleted' },
   startReturn: 'Return items from this order',
   deletedCustomerHint: 'Optional. Kept under “Deleted customer”.',
+  repriced: 'Prices were changed to this customer’s prices.',
   filterByCustomer: 'Filter by customer',
   wholeHistory: 'All history',
   emptyDay: 'No orders on this day.',

@@ -29,6 +29,7 @@ export const activities: Translation<typeof source> = {
     oneMonth: '1か月後',
   },
   nextDay: '翌日',
+  futureDate: '今日以前の日時を選んでください。予定は「次回訪問日」に入力します。',
   saved: '活動を記録しました',
   delete: '活動を削除',
   deleted: '活動を削除しました',

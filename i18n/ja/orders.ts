@@ -16,6 +16,7 @@ export const orders: Translation<typeof source> = {
   deleted: { sale: '受注を削除しました', return: '返品を削除しました' },
   startReturn: 'この受注から返品を入力',
   deletedCustomerHint: '選ばなければ「削除された顧客」のまま保存します。',
+  repriced: 'この顧客の単価に変更しました。',
   filterByCustomer: '顧客で絞り込む',
   wholeHistory: 'すべての履歴',
   emptyDay: 'この日の受注はありません。',

@@ -17,7 +17,8 @@ export class FaultInjectingSqlConnection implements SqlConnection {
   }
 
   private throwIfFailing(sql: string): void {
-    if (this.failingSqlPattern?.test(sql))
+    if (this.failingSqlPattern?.test(sql)) {
       throw new Error(`failingSqlPattern ${this.failingSqlPattern} matched the statement`);
+    }
   }
 }

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { deleteCustomer, findCustomer } from '@/database/repositories/customers';
 import { saveTestActivity, saveTestCustomer } from '@/test/builders/customers';
-import { enterText, pressButton, pressControl } from '@/test/screenActions';
+import { enterText, pickDate, pressButton, pressControl } from '@/test/screenActions';
 import { createTestApp } from '@/test/testApp';
 import { runWrite, toInstant } from '@/test/testDatabase';
 
@@ -69,7 +69,27 @@ test('a restored draft whose customer was deleted asks for a customer', async ()
   expect(screen.getByRole('alert')).toHaveTextContent('Choose a customer.');
 });
 
+test('refuses a date after today', async () => {
+  await launchWithCustomer();
+  await pressButton('Log visit to 田中青果');
+
+  await pickDate('Date and time', '2027-04-15T09:00');
+  await pressButton('Save');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/^Choose today or earlier/);
+});
+
 describe('the visit interval', () => {
+  test('does not move the plan for a visit before the latest one', async () => {
+    await launchWithCustomer({ visitInterval: 'oneWeek' });
+
+    await pressButton('Log visit to 田中青果');
+    await pickDate('Date and time', '2027-03-31T10:00');
+    await pressButton('Save');
+
+    expect(await readPlannedDate()).toBe('2027-04-14');
+  });
+
   test.each([
     ['oneWeek', '2027-04-21'],
     ['fourWeeks', '2027-05-12'],

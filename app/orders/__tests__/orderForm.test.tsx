@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { saveTestCustomer } from '@/test/builders/customers';
 import { saveTestOrder, saveTestProduct } from '@/test/builders/orders';
 import { addNewProductLine } from '@/test/orderActions';
-import { enterText, pressButton } from '@/test/screenActions';
+import { enterText, pressButton, pressControl } from '@/test/screenActions';
 import { createTestApp } from '@/test/testApp';
 
 const LAST_SALE_LINES = [
@@ -206,4 +206,32 @@ test('a draft restores the lines after the process is killed', async () => {
 
   expect(screen.getByRole('button', { name: 'Edit ゆずぽん酢, ¥3,300' })).toBeOnTheScreen();
   expectTotal('2 items, ¥3,625');
+});
+
+describe('changing the customer', () => {
+  beforeEach(async () => {
+    const app = await openNewOrder([LAST_SALE_LINES[0]]);
+    await saveTestCustomer(app.database, { name: '森商店' });
+    await pressButton(/^Same as last time/);
+  });
+
+  async function selectOtherCustomer(): Promise<void> {
+    await pressButton('田中青果');
+    await pressControl('checkbox', /森商店/);
+  }
+
+  test("replaces the previous customer's price", async () => {
+    await selectOtherCustomer();
+
+    expectTotal('1 item, ¥3,600');
+  });
+
+  test('keeps a typed price', async () => {
+    await pressButton(/^(Edit )?ゆずぽん酢/);
+    await enterText('Unit price', '1000');
+
+    await selectOtherCustomer();
+
+    expectTotal('1 item, ¥3,000');
+  });
 });

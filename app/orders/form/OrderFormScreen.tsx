@@ -76,11 +76,12 @@ function LoadedOrderForm({
       title={isNew ? t(`orders.newTitles.${kind}`) : t('orders.edit')}
       form={form}
       draftKey={getDraftKey(params)}
+      pinnedDraftFields={isNew ? ['date'] : []}
       onSubmit={(input) => saveMutation.mutateAsync({ ...input, id: params.orderId })}
       onSaved={isNew ? (orderId) => navigation.replace('OrderDetail', { orderId }) : undefined}
       footerContent={<OrderFormTotal form={form} />}
     >
-      <OrderHeaderFields form={form} isCustomerDeleted={isCustomerDeleted} />
+      <OrderHeaderFields form={form} isCustomerDeleted={isCustomerDeleted} repricesLines={!hasSourceOrder} />
       <OrderLinesField form={form} offersLastSale={isNew && kind === 'sale'} />
       <TextField
         control={form.control}

@@ -10,17 +10,23 @@ import { SPACING } from '@/constants/tokens';
 import { ORDER_KINDS } from '@/domain/order';
 
 import type { OrderForm } from './orderFormTypes';
+import { useLineRepricing } from './useLineRepricing';
 
 interface OrderHeaderFieldsProps {
   form: OrderForm;
   isCustomerDeleted: boolean;
+  /** False when the lines come from a saved order, whose prices are final. */
+  repricesLines: boolean;
 }
 
 export function OrderHeaderFields({
-  form: { control },
+  form,
+  repricesLines,
   isCustomerDeleted,
 }: OrderHeaderFieldsProps): ReactNode {
   const { t } = useTranslation();
+  const { control } = form;
+  const repriceLines = useLineRepricing(form);
   const customerId = useWatch({ control, name: 'customerId' });
   const kindField = useController({ control, name: 'kind' }).field;
 
@@ -29,6 +35,9 @@ export function OrderHeaderFields({
       <CustomerField
         control={control}
         name="customerId"
+        onSelect={
+          repricesLines ? ({ id }) => repriceLines({ previousId: customerId, selectedId: id }) : undefined
+        }
         subtitle={isCustomerDeleted && customerId === null ? t('orders.deletedCustomerHint') : undefined}
       />
       <View style={styles.row}>

@@ -125,7 +125,19 @@ describe('the draft', () => {
 
     await pressButton('Close');
 
-    expect(await listDraftKeys()).toEqual(['draft:customer:new']);
+    expect(await listDraftKeys()).toHaveLength(1);
+  });
+
+  test('is not overwritten by input that is typed and discarded while it is on offer', async () => {
+    await openCustomerForm();
+    await enterText('Notes', '別の入力');
+    await pressButton('Close');
+    await pressButton('Discard');
+    await openCustomerForm();
+
+    await pressButton('Restore draft');
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('田中青果');
   });
 
   test.each([[['Save']], [['Close', 'Discard']]])('is deleted by %j', async (buttonNames) => {

@@ -3,7 +3,7 @@ import { findRestoreState } from '@/database/repositories/restoreState';
 import { MemoryKeyValueStore } from '@/dev/stand-ins/MemoryKeyValueStore';
 import { openMemorySqlConnection } from '@/dev/stand-ins/memorySqlConnection';
 import { settingsSchema } from '@/domain/settings';
-import { readDraft, writeDraft } from '@/services/draftStorage';
+import { listDrafts, writeDraft } from '@/services/draftStorage';
 import { readSettings, writeSettings } from '@/services/settingsStorage';
 import { startApp } from '@/services/startApp';
 import { fillEveryTable } from '@/test/builders/backup';
@@ -55,8 +55,9 @@ async function createFilledDevice(customerName, closingDay) {
 
 async function cloneDevice({ connection, services }) {
   const clone = await createTestDevice(connection.exportBytes());
-  for (const [filePath, bytes] of services.fileStore.storedFiles)
+  for (const [filePath, bytes] of services.fileStore.storedFiles) {
     await clone.services.fileStore.writeFile(filePath, bytes);
+  }
   for (const key of await services.keyValueStore.getAllKeys()) {
     await clone.services.keyValueStore.setItem(key, await services.keyValueStore.getItem(key));
   }
@@ -76,7 +77,7 @@ async function readStateAfterRestart({ connection, services }) {
     fileContents: [...services.fileStore.storedFiles.values()].map(String).sort(),
     settings,
     storedSettings: await readSettings(services.keyValueStore),
-    draft: await readDraft(services.keyValueStore, 'customer'),
+    drafts: await listDrafts(services.keyValueStore, 'customer'),
     restoreState: await database.runRead(findRestoreState),
   };
 }
@@ -88,7 +89,10 @@ beforeAll(async () => {
   // The old data includes a draft and the undo copy of an earlier restore.
   oldDevice = await createFilledDevice('Oldest', 10);
   await restoreDevice(oldDevice, await backUpDevice(await createFilledDevice('Old', 15)));
-  await writeDraft(oldDevice.services.keyValueStore, 'customer', { name: 'Draft' });
+  await writeDraft(oldDevice.services.keyValueStore, 'customer', {
+    openedAt: '2027-04-14T00:00:00.000Z',
+    values: { name: 'Draft' },
+  });
   newBackupBytes = await backUpDevice(await createFilledDevice('New', 20));
   jest.spyOn(console, 'warn').mockImplementation(() => {});
 });
@@ -126,7 +130,7 @@ describe.each([
     writeIndexes = [...Array(writeCount).keys()];
   });
 
-  test.each(['records', 'settings', 'draft'])('an uninterrupted run changes the %s', (partName) => {
+  test.each(['records', 'settings', 'drafts'])('an uninterrupted run changes the %s', (partName) => {
     expect(newState[partName]).not.toEqual(oldState[partName]);
   });
 

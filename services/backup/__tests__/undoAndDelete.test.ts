@@ -64,7 +64,10 @@ test('a second restore deletes the files of the previous undo copy', async () =>
 
 describe('deleteAllData', () => {
   beforeEach(async () => {
-    await writeDraft(device.services.keyValueStore, 'customer', { name: 'Draft' });
+    await writeDraft(device.services.keyValueStore, 'customer', {
+      openedAt: '2027-04-14T00:00:00.000Z',
+      values: { name: 'Draft' },
+    });
     device.services.fileStore.addTemporaryFile('shared.zip', backupBytes);
     await deleteAllData(device.database, device.services, OLD_SETTINGS);
   });
