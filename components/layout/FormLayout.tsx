@@ -7,6 +7,7 @@ import { useRequiredContext } from '@/contexts/useRequiredContext';
 import { useFormDraft } from '@/hooks/useFormDraft';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useLengthValidation } from '@/hooks/useLengthValidation';
 
 import { ScreenLayout } from './ScreenLayout';
 import { FormScrollView } from '../forms/FormScrollView';
@@ -57,6 +58,7 @@ export function FormLayout<Values extends FieldValues, Output, Result>({
   const isClosing = exit !== null;
   const draft = useFormDraft(form, isClosing ? undefined : draftKey, pinnedDraftFields);
   const leaveGuard = useLeaveGuard(isDirty && !isClosing);
+  useLengthValidation(form);
 
   function closeForm(navigate = (): void => navigation.goBack()): void {
     draft.clearDraft();

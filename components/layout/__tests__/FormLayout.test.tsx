@@ -25,6 +25,20 @@ beforeEach(async () => {
   await enterText('Name', '田中青果');
 });
 
+describe('text over its length limit', () => {
+  beforeEach(() => enterText('Name', 'あ'.repeat(101)));
+
+  test('gets a message before saving', () => {
+    expect(screen.getByRole('alert')).toHaveTextContent('Use at most 100 characters.');
+  });
+
+  test('loses the message when it is shortened', async () => {
+    await enterText('Name', 'あ'.repeat(100));
+
+    expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
+  });
+});
+
 describe('saving', () => {
   test('shows a message at an invalid field and writes nothing', async () => {
     await enterText('Phone', '代表');
