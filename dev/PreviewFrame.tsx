@@ -5,15 +5,19 @@ import { useStandInLog } from './stand-ins/standInLog';
 
 const MAX_PHONE_WIDTH = 430;
 
-// react-native-web colours the thumb of an active switch teal, which neither phone does.
-const SWITCH_THUMB_CSS = 'div:has(+ input[role=switch]) { background-color: #FFFFFF !important; }';
+// Two browser behaviours that neither phone has: an active switch gets a teal thumb, and a covered screen
+// loses its layout, so that its list measures every row as 0 pt high and mounts them all.
+const PHONE_BEHAVIOUR_CSS = `
+  div:has(+ input[role=switch]) { background-color: #FFFFFF !important; }
+  [aria-hidden=true][style*="display: none"] { display: flex !important; visibility: hidden; }
+`;
 
 /** Keeps the app phone-width in a desktop window, and shows what the last stand-in did. */
 export function PreviewFrame({ children }: PropsWithChildren): ReactNode {
   const message = useStandInLog((state) => state.message);
   return (
     <View style={styles.page}>
-      <style>{SWITCH_THUMB_CSS}</style>
+      <style>{PHONE_BEHAVIOUR_CSS}</style>
       <View style={styles.phone}>
         {children}
         {message !== null && (

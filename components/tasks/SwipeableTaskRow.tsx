@@ -1,5 +1,5 @@
 import { useRecyclingState } from '@shopify/flash-list';
-import { useEffect, useRef, type ReactNode } from 'react';
+import { memo, useEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable, {
   SwipeDirection,
@@ -32,7 +32,10 @@ function SwipeAction({ icon, label, color }: { icon: IconName; label: string; co
 }
 
 /** A `TaskRow` that a right swipe completes and a left swipe archives. The task's detail has buttons for both. */
-export function SwipeableTaskRow({ task, ...rowProps }: TaskRowProps): ReactNode {
+export const SwipeableTaskRow = memo(function SwipeableTaskRow({
+  task,
+  ...rowProps
+}: TaskRowProps): ReactNode {
   const colors = useThemeColors();
   const swipeableRef = useRef<SwipeableMethods>(null);
   const [isSwiping, setIsSwiping] = useRecyclingState(false, [task.id]);
@@ -75,7 +78,7 @@ export function SwipeableTaskRow({ task, ...rowProps }: TaskRowProps): ReactNode
       <TaskRow task={task} isPressIgnored={isSwiping} {...rowProps} />
     </Swipeable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   action: {
