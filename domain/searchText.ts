@@ -26,6 +26,7 @@ const IGNORED_PATTERN = /[\s\u200B]|[\uFE00-\uFE0F]|\uDB40[\uDD00-\uDDEF]/g;
  * whitespace and common variants of name kanji. Keys are stored, so a change needs a migration.
  */
 export function normalizeSearchText(text: string): string {
+  if (text === '') return text;
   return text
     .normalize('NFKC')
     .replace(IGNORED_PATTERN, '')

@@ -1,4 +1,5 @@
-import { Zip, ZipPassThrough } from 'fflate';
+import { buf as calculateCrc32 } from 'crc-32';
+import { Zip, type ZipInputFile } from 'fflate';
 
 import { concatenateBytes } from '@/utils/bytes';
 import { yieldAfterTimeSlice } from '@/utils/processInChunks';
@@ -12,7 +13,7 @@ import {
   type Manifest,
 } from './manifest';
 
-// fflate calculates the CRC in JavaScript, so the size of a slice determines how long the thread is blocked.
+// The CRC is calculated in JavaScript, so the size of a slice determines how long the thread is blocked.
 const SLICE_BYTE_COUNT = 256 * 1024;
 
 /** Streams an uncompressed ZIP archive to an empty temporary file, so that only one entry is in memory. */
@@ -51,14 +52,17 @@ export class ArchiveWriter {
   }
 
   private async writeEntry(entryName: string, bytes: Uint8Array<ArrayBuffer>): Promise<void> {
-    const entry = new ZipPassThrough(entryName);
+    // Without a JIT, the byte-wise CRC of fflate's ZipPassThrough takes most of a backup's time.
+    const entry: ZipInputFile = { filename: entryName, size: bytes.length, crc: 0, compression: 0 };
     this.zip.add(entry);
     for (let offset = 0; offset < bytes.length; offset += SLICE_BYTE_COUNT) {
-      entry.push(bytes.subarray(offset, offset + SLICE_BYTE_COUNT));
+      const slice = bytes.subarray(offset, offset + SLICE_BYTE_COUNT);
+      entry.crc = calculateCrc32(slice, entry.crc);
+      entry.ondata?.(null, slice, false);
       await this.flushChunks();
       await yieldAfterTimeSlice();
     }
-    entry.push(new Uint8Array(), true);
+    entry.ondata?.(null, new Uint8Array(), true);
   }
 
   private flushChunks(): Promise<void> {

@@ -119,13 +119,14 @@ export async function readRecords<Value>(
     }
     const value = rules.readRow({
       getCells: (target) =>
-        (columnsByTarget.get(target) ?? [])
-          .map(({ label, isAlias, columnIndex }) => ({
+        columnsByTarget
+          .get(target)
+          ?.map(({ label, isAlias, columnIndex }) => ({
             label,
             isAlias,
             value: cleanCell(cells[columnIndex]),
           }))
-          .filter((cell) => cell.value !== ''),
+          .filter((cell) => cell.value !== '') ?? [],
       addWarning: (message) => warningMessages.push(message),
     });
 
