@@ -16,11 +16,13 @@ function readBundleSources(platform: string): string[] {
 for (const platform of ['ios', 'android']) {
   const sources = readBundleSources(platform);
   // This also confirms that source paths are relative to the project, as the pattern assumes.
-  if (!sources.includes(APP_SOURCE))
+  if (!sources.includes(APP_SOURCE)) {
     throw new Error(`The ${platform} source map does not list ${APP_SOURCE}`);
+  }
 
   const forbiddenSources = sources.filter((source) => FORBIDDEN_SOURCE_PATTERN.test(source));
-  if (forbiddenSources.length > 0)
+  if (forbiddenSources.length > 0) {
     throw new Error(`The ${platform} bundle contains ${forbiddenSources.join(', ')}`);
+  }
   console.log(`${platform}: ${sources.length} modules, none from dev/, test/ or sql.js`);
 }

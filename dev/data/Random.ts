@@ -33,7 +33,8 @@ export class Random {
 /** Returns the item at `index` modulo the length of `items`. */
 export function getCyclicItem<Item>(items: readonly Item[], index: number): Item {
   const item = items[index % items.length];
-  if (item === undefined)
+  if (item === undefined) {
     throw new RangeError(`items has length ${items.length} and no element for index ${index}`);
+  }
   return item;
 }

@@ -25,11 +25,13 @@ const FIXED_PROFILES: CustomerProfile[] = [
 ];
 
 function pickProfile(random: Random): CustomerProfile {
-  if (random.pickBoolean(0.07))
+  if (random.pickBoolean(0.07)) {
     return { status: 'suspended', planOffset: null, inactiveDayCount: random.pickInteger(70, 200) };
+  }
   const status = random.pickBoolean(0.18) ? 'prospect' : 'ongoing';
-  if (random.pickBoolean(0.06))
+  if (random.pickBoolean(0.06)) {
     return { status, planOffset: null, inactiveDayCount: random.pickInteger(30, 45) };
+  }
   const planOffset = random.pickInteger(0, 20);
   return { status, planOffset, inactiveDayCount: planOffset === 0 ? 5 : 0 };
 }

@@ -1,5 +1,3 @@
-import { addMinutes } from 'date-fns/addMinutes';
-
 import { MAX_ORDER_TOTAL, MAX_UNIT_PRICE } from '@/constants/limits';
 import { insertRows } from '@/database/insertRows';
 import { rebuildDerivedOrderData } from '@/database/repositories/orderedProducts';
@@ -12,6 +10,7 @@ import type { OrderKind, OrderLineInput } from '@/domain/order';
 import type { ProductInput } from '@/domain/product';
 import { getCalendarMonth } from '@/domain/salesPeriod';
 import { addIsoMonths, parseIsoDate, type IsoDate } from '@/utils/isoDate';
+import { addMinutes } from 'date-fns/addMinutes';
 
 import { extendName, type GeneratedCustomer, type GeneratorContext } from './GeneratorContext';
 import {
@@ -37,8 +36,9 @@ interface Buyer {
 function buildProduct(context: GeneratorContext, productIndex: number): ProductInput {
   const { code, name, unitPrice } = getCyclicItem(WHOLESALE_PRODUCTS, productIndex);
   const variantNumber = Math.floor(productIndex / WHOLESALE_PRODUCTS.length);
-  if (variantNumber > 0)
+  if (variantNumber > 0) {
     return { code: `${code}-${variantNumber}`, name: `${name} 規格${variantNumber}`, unitPrice };
+  }
   return {
     code,
     name: extendName(context, name),

@@ -40,8 +40,9 @@ test('an edited entry moves to the top', async () => {
 });
 
 test('listKnowledgeCategories returns the non-empty categories, most used first', async () => {
-  for (const category of ['FAQ', '商品情報', '', '商品情報'])
+  for (const category of ['FAQ', '商品情報', '', '商品情報']) {
     await saveTestKnowledgeEntry(database, { category });
+  }
 
   expect(await database.runRead(listKnowledgeCategories)).toEqual(['商品情報', 'FAQ']);
 });
